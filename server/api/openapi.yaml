@@ -1,0 +1,594 @@
+openapi: 3.0.3
+info:
+  title: Walking Football Squad API
+  version: 1.0.0
+  description: >-
+    Timestamps carry the association's UTC offset at that instant. A request body holds at most
+    256 KB. Any operation can refuse with `invalid_request`, `body_too_large`, `not_found` or
+    `internal_error`, and one that needs a session with `unauthenticated`.
+security:
+  - sessionToken: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report that the process is up
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Make one PostgreSQL round trip
+      description: >-
+        Refusals: `database_unavailable`.
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /clubs:
+    get:
+      operationId: listClubs
+      summary: List clubs by name
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Club' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /grades:
+    get:
+      operationId: listGrades
+      summary: List grades, newest season first
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Grade' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /fixtures:
+    get:
+      operationId: listFixtures
+      summary: List a grade's fixtures by round and kick-off
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GradeId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Fixture' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /fixtures/{id}:
+    get:
+      operationId: getFixture
+      summary: Get one fixture
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Fixture' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /ladder:
+    get:
+      operationId: getLadder
+      summary: Get a grade's ladder
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GradeId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/LadderRow' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Create an unverified account and a session
+      description: >-
+        Refusals: `email_taken`, `rate_limited`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignUpRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Create a session from an email and password
+      description: >-
+        Refusals: `invalid_credentials`, `rate_limited`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LogInRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/code/request:
+    post:
+      operationId: requestEmailCode
+      summary: Email a six-digit code that lasts 10 minutes
+      description: >-
+        Refusals: `rate_limited`, `mail_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailCodeRequest' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/code/verify:
+    post:
+      operationId: verifyEmailCode
+      summary: Confirm an email and create a session
+      description: >-
+        A new email gets an account with an empty name. An unverified account keeps its password,
+        sessions and pending membership only if the request carries that account's token.
+        Refusals: `invalid_code`.
+      security: [{}, { sessionToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailCodeVerification' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Revoke this session
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me:
+    get:
+      operationId: getProfile
+      summary: Get the user's profile, membership and squads
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    patch:
+      operationId: updateProfile
+      summary: Change the name or phone number
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProfileUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/password:
+    put:
+      operationId: setPassword
+      summary: Set the password and revoke every other session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordUpdate' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/memberships:
+    post:
+      operationId: requestMembership
+      summary: Apply to a club, replacing a pending or rejected application
+      description: >-
+        Refusals: `already_member`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MembershipRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Membership' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: withdrawMembership
+      summary: Withdraw a pending application
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/games:
+    get:
+      operationId: listMyGames
+      summary: List upcoming games, one per person and fixture, soonest first
+      description: >-
+        A game stays listed until it is final, or for 2 hours after kick-off.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Game' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /availability:
+    put:
+      operationId: setAvailability
+      summary: Answer for oneself or for a child
+      description: >-
+        The latest `answeredAt` wins, and the response is the stored answer. Refusals:
+        `availability_locked`, `fixture_moved`, `membership_not_approved`, `forbidden`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AvailabilityRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Availability' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}:
+    get:
+      operationId: getSquad
+      summary: Get a squad's members and their answers for one game
+      description: >-
+        For members, and parents of members. `fixtureId` defaults to the next game. Refusals:
+        `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: fixtureId, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Squad' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    GradeId: { name: gradeId, in: query, required: true, schema: { type: string, format: uuid } }
+  responses:
+    ErrorResponse:
+      description: A refusal or failure
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorBody' }
+  schemas:
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: Stable and snake_case.
+        message: { type: string }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    Club:
+      type: object
+      required: [id, name, crestIndex]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        crestIndex:
+          type: integer
+          description: Selects the colour and pattern of the crest.
+    Grade:
+      type: object
+      required: [id, name, season, halfLengthMinutes, playersPerSide]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        season: { type: integer }
+        halfLengthMinutes: { type: integer }
+        playersPerSide: { type: integer }
+    SquadSummary:
+      type: object
+      required: [id, name, crestIndex]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        crestIndex: { type: integer }
+    FixtureStatus:
+      type: string
+      enum: [scheduled, live, final, postponed, cancelled]
+    Fixture:
+      type: object
+      required: [id, gradeId, gradeName, round, startsAt, venue, status, homeSquad, awaySquad, homeScore, awayScore, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        gradeId: { type: string, format: uuid }
+        gradeName: { type: string }
+        round: { type: integer }
+        finalsName:
+          type: string
+          description: Set for a finals round, which does not count in the ladder.
+        startsAt: { type: string, format: date-time }
+        venue:
+          type: string
+          description: Empty until a venue is set.
+        address: { type: string }
+        refereeName: { type: string }
+        status: { $ref: '#/components/schemas/FixtureStatus' }
+        homeSquad: { $ref: '#/components/schemas/SquadSummary' }
+        awaySquad: { $ref: '#/components/schemas/SquadSummary' }
+        homeScore: { type: integer, nullable: true }
+        awayScore: { type: integer, nullable: true }
+        updatedAt: { type: string, format: date-time }
+    LadderRow:
+      type: object
+      required: [position, squadId, squadName, played, won, drawn, lost, gf, ga, gd, points]
+      properties:
+        position: { type: integer }
+        squadId: { type: string, format: uuid }
+        squadName: { type: string }
+        played: { type: integer }
+        won: { type: integer }
+        drawn: { type: integer }
+        lost: { type: integer }
+        gf: { type: integer }
+        ga: { type: integer }
+        gd: { type: integer }
+        points: { type: integer }
+    SignUpRequest:
+      type: object
+      required: [email, password, name]
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        password:
+          type: string
+          description: At least 8 characters and at most 72 bytes.
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        name:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+    LogInRequest:
+      type: object
+      required: [email, password]
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        password:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+    EmailCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+    EmailCodeVerification:
+      type: object
+      required: [email, code]
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        code:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required,len=6,number' }
+    Session:
+      type: object
+      required: [token, user, credentialsReset]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+        credentialsReset:
+          type: boolean
+          description: Verification removed the account's password and pending membership.
+    Role:
+      type: string
+      enum: [player, parent, convenor, referee]
+    User:
+      type: object
+      required: [id, email, name, emailVerified, hasPassword, roles, squads]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        name: { type: string }
+        phone: { type: string }
+        emailVerified: { type: boolean }
+        hasPassword: { type: boolean }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        membership: { $ref: '#/components/schemas/Membership' }
+        squads:
+          type: array
+          items: { $ref: '#/components/schemas/UserSquad' }
+          description: The user's squads and their children's, newest season first.
+    UserSquad:
+      type: object
+      required: [id, name, crestIndex, gradeId, gradeName, season, isMember, isConvenor]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        crestIndex: { type: integer }
+        gradeId: { type: string, format: uuid }
+        gradeName: { type: string }
+        season: { type: integer }
+        isMember:
+          type: boolean
+          description: False when only the user's child is in the squad.
+        isConvenor: { type: boolean }
+    ProfileUpdate:
+      type: object
+      description: An absent field keeps its value. An empty phone removes the number.
+      properties:
+        name: { type: string }
+        phone: { type: string }
+    PasswordUpdate:
+      type: object
+      required: [password]
+      properties:
+        password:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+    MembershipStatus:
+      type: string
+      enum: [pending, approved, rejected]
+    Membership:
+      type: object
+      required: [id, clubId, clubName, status]
+      properties:
+        id: { type: string, format: uuid }
+        clubId: { type: string, format: uuid }
+        clubName: { type: string }
+        memberNumber: { type: string }
+        status: { $ref: '#/components/schemas/MembershipStatus' }
+    MembershipRequest:
+      type: object
+      required: [clubId]
+      properties:
+        clubId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        memberNumber: { type: string }
+    PersonKind:
+      type: string
+      enum: [user, child]
+    Person:
+      type: object
+      required: [kind, id, name]
+      properties:
+        kind: { $ref: '#/components/schemas/PersonKind' }
+        id: { type: string, format: uuid }
+        name: { type: string }
+    Answer:
+      type: string
+      enum: ['yes', 'no', maybe]
+    Game:
+      type: object
+      required: [fixture, squadId, person, selected]
+      properties:
+        fixture: { $ref: '#/components/schemas/Fixture' }
+        squadId:
+          type: string
+          format: uuid
+          description: The person's side.
+        person: { $ref: '#/components/schemas/Person' }
+        answer: { $ref: '#/components/schemas/Answer' }
+        selected: { type: boolean }
+    AvailabilityRequest:
+      type: object
+      required: [fixtureId, personKind, personId, answer]
+      properties:
+        fixtureId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        personKind:
+          allOf: [{ $ref: '#/components/schemas/PersonKind' }]
+          x-oapi-codegen-extra-tags: { binding: 'oneof=user child' }
+        personId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        answer:
+          allOf: [{ $ref: '#/components/schemas/Answer' }]
+          x-oapi-codegen-extra-tags: { binding: 'oneof=yes no maybe' }
+        answeredAt:
+          type: string
+          format: date-time
+          description: Device time of the tap. Defaults to now.
+        sentAt:
+          type: string
+          format: date-time
+          description: Device time of this request, used to correct a wrong device clock.
+        fixtureStartsAt:
+          type: string
+          format: date-time
+          description: The kick-off that the user saw.
+    Availability:
+      type: object
+      required: [fixtureId, personKind, personId, selected, updatedAt]
+      properties:
+        fixtureId: { type: string, format: uuid }
+        personKind: { $ref: '#/components/schemas/PersonKind' }
+        personId: { type: string, format: uuid }
+        answer: { $ref: '#/components/schemas/Answer' }
+        answeredAt: { type: string, format: date-time }
+        setByUserId: { type: string, format: uuid }
+        selected: { type: boolean }
+        updatedAt: { type: string, format: date-time }
+    Squad:
+      type: object
+      required: [id, name, playersPerSide, upcomingFixtures, members]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        playersPerSide: { type: integer }
+        fixture:
+          allOf: [{ $ref: '#/components/schemas/Fixture' }]
+          description: The game that the answers are for. Absent when none is scheduled.
+        upcomingFixtures: { type: array, items: { $ref: '#/components/schemas/Fixture' } }
+        members: { type: array, items: { $ref: '#/components/schemas/SquadMember' } }
+    SquadMember:
+      type: object
+      required: [person, isConvenor, selected]
+      properties:
+        person: { $ref: '#/components/schemas/Person' }
+        isConvenor: { type: boolean }
+        phone:
+          type: string
+          description: Sent to convenors only. For a child, the parent's number.
+        answer: { $ref: '#/components/schemas/Answer' }
+        selected: { type: boolean }

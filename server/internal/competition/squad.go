@@ -1,0 +1,73 @@
+package competition
+
+import (
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"walkingfootballsquad.org/server/internal/apperror"
+	"walkingfootballsquad.org/server/internal/database"
+	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/validation"
+)
+
+// Squad is a squad with the details of its club and grade.
+type Squad struct {
+	model.Squad
+	ClubName       string
+	CrestIndex     int
+	GradeName      string
+	Season         int
+	PlayersPerSide int
+}
+
+// SquadSelector identifies a squad by name. Grade resolves a name that several squads share.
+type SquadSelector struct {
+	Name  string
+	Grade GradeFilter
+}
+
+// QuerySquads starts a query whose rows scan into Squad, plus extraColumns.
+func QuerySquads(tx *gorm.DB, extraColumns ...string) *gorm.DB {
+	const columns = `squads.*, clubs.name AS club_name, clubs.crest_index,
+		grades.name AS grade_name, grades.season, grades.players_per_side`
+	return tx.Table("squads").
+		Select(append([]string{columns}, extraColumns...)).
+		Joins("JOIN clubs ON clubs.id = squads.club_id JOIN grades ON grades.id = squads.grade_id")
+}
+
+// GetSquad returns the squad with squadID.
+func GetSquad(tx *gorm.DB, squadID uuid.UUID) (Squad, error) {
+	return database.TakeRow[Squad](QuerySquads(tx).Where("squads.id = ?", squadID),
+		apperror.NewNotFound("no squad has id %s", squadID))
+}
+
+// ResolveSquad returns the one squad that selector matches.
+func ResolveSquad(tx *gorm.DB, selector SquadSelector) (Squad, error) {
+	squads, err := database.FindRows[Squad](selector.Grade.ApplyTo(QuerySquads(tx)).
+		Where("lower(squads.name) = lower(?)", validation.NormalizeLine(selector.Name)).
+		Order("grades.season DESC, grades.name"))
+	if err != nil {
+		return Squad{}, err
+	}
+	if len(squads) == 0 {
+		return Squad{}, apperror.NewNotFound("no squad named %q is in the selected grades", selector.Name)
+	}
+	if len(squads) > 1 {
+		choices := make([]string, len(squads))
+		for index, squad := range squads {
+			choices[index] = fmt.Sprintf("--grade %q --season %d", squad.GradeName, squad.Season)
+		}
+		return Squad{}, apperror.NewInvalid("%d squads are named %q; add one of: %s",
+			len(squads), selector.Name, strings.Join(choices, ", "))
+	}
+	return squads[0], nil
+}
+
+// InsertSquad creates a squad with a validated name.
+func InsertSquad(tx *gorm.DB, gradeID, clubID uuid.UUID, name string) (model.Squad, error) {
+	squad := model.Squad{ID: uuid.New(), ClubID: clubID, GradeID: gradeID, Name: name}
+	return squad, database.WrapError("insert squad", tx.Create(&squad))
+}

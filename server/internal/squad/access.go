@@ -1,0 +1,48 @@
+package squad
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"walkingfootballsquad.org/server/internal/apperror"
+	"walkingfootballsquad.org/server/internal/database"
+	"walkingfootballsquad.org/server/internal/model"
+)
+
+// JuniorPlayerLabel replaces a child's name for anyone who may not see it.
+const JuniorPlayerLabel = "Junior player"
+
+var errMembershipNotApproved = apperror.New(apperror.KindForbidden, "membership_not_approved",
+	"an approved club membership is required")
+
+// Access is a user's relation to a squad. Both fields are false for a parent who is not in the squad.
+type Access struct {
+	IsMember   bool
+	IsConvenor bool
+}
+
+// RequireAccess refuses a user who is neither in the squad nor the parent of a child in it.
+func RequireAccess(tx *gorm.DB, userID, squadID uuid.UUID) (Access, error) {
+	entries, err := database.FindRows[model.RosterEntry](tx.Where("squad_id = ? AND account_user_id = ?", squadID, userID))
+	if err != nil {
+		return Access{}, err
+	}
+	if len(entries) == 0 {
+		if _, err := RequireApprovedMembership(tx, userID); err != nil {
+			return Access{}, err
+		}
+		return Access{}, apperror.NewForbidden("neither the user nor their child is in squad %s", squadID)
+	}
+	for _, entry := range entries {
+		if entry.PersonKind == model.PersonUser {
+			return Access{IsMember: true, IsConvenor: entry.IsConvenor}, nil
+		}
+	}
+	return Access{}, nil
+}
+
+// RequireApprovedMembership returns the user's membership, and refuses a user with no approved one.
+func RequireApprovedMembership(tx *gorm.DB, userID uuid.UUID) (model.ClubMembership, error) {
+	query := tx.Where("user_id = ? AND status = ?", userID, model.MembershipApproved)
+	return database.TakeRow[model.ClubMembership](query, errMembershipNotApproved)
+}
