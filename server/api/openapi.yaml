@@ -349,7 +349,21 @@ components:
       enum: [scheduled, live, final, postponed, cancelled]
     Fixture:
       type: object
-      required: [id, gradeId, gradeName, round, startsAt, venue, status, homeSquad, awaySquad, homeScore, awayScore, updatedAt]
+      required:
+        [
+          id,
+          gradeId,
+          gradeName,
+          round,
+          startsAt,
+          venue,
+          status,
+          homeSquad,
+          awaySquad,
+          homeScore,
+          awayScore,
+          updatedAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         gradeId: { type: string, format: uuid }

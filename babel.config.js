@@ -1,0 +1,12 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'module-resolver',
+      { alias: { '@data': './src/data', '@domain': './src/domain', '@ui': './src/ui' } },
+    ],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,61 @@
+import { Emitter } from '@data/emitter';
+import type {
+  KeyValueStorage,
+  NetworkMonitor,
+  Services,
+  Sharing,
+  Unsubscribe,
+} from '@data/services/services';
+
+const TOKEN_KEY = 'dev:token';
+
+export interface FakeServices extends Services {
+  network: FakeNetworkMonitor;
+  sharing: FakeSharing;
+}
+
+class FakeNetworkMonitor implements NetworkMonitor {
+  private isOnline = true;
+  private readonly changes = new Emitter<boolean>();
+
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
+    listener(this.isOnline);
+    return this.changes.subscribe(listener);
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.changes.emit(isOnline);
+  }
+}
+
+class FakeSharing implements Sharing {
+  readonly openedUrls: string[] = [];
+  readonly sharedTexts: string[] = [];
+
+  openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
+    return Promise.resolve();
+  }
+
+  shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
+    return Promise.resolve();
+  }
+}
+
+/** Creates the services of one app launch. Launches that share `storage` are the same installation. */
+export function createFakeServices(apiUrl: string, storage: KeyValueStorage): FakeServices {
+  return {
+    apiUrl,
+    storage,
+    tokenStore: {
+      readToken: () => storage.getItem(TOKEN_KEY),
+      writeToken: token => storage.setItem(TOKEN_KEY, token),
+      clearToken: () => storage.removeItem(TOKEN_KEY),
+    },
+    network: new FakeNetworkMonitor(),
+    clock: { getWallTimeMs: () => Date.now() },
+    sharing: new FakeSharing(),
+  };
+}

@@ -1,0 +1,54 @@
+import type { ErrorBody, Fixture, Game, Grade, LadderRow, Session, User } from '@apiTypes';
+import { http, HttpResponse } from 'msw';
+import { setupServer } from 'msw/native';
+
+import { buildFixture, buildGame, buildSession, buildUser, TEST_GRADE } from './builders';
+
+export const FAKE_API_URL = 'http://localhost';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+function createHandler<Body>(method: Method, route: string, body: Body) {
+  return http[method](FAKE_API_URL + route, () => HttpResponse.json(body));
+}
+
+/** An in-memory API that returns canned state and applies no business rule. */
+export const fakeApi = setupServer(
+  createHandler<Grade[]>('get', '/grades', [TEST_GRADE]),
+  createHandler<Fixture[]>('get', '/fixtures', [buildFixture()]),
+  createHandler<Fixture>('get', '/fixtures/:id', buildFixture()),
+  createHandler<LadderRow[]>('get', '/ladder', []),
+  createHandler<User>('get', '/me', buildUser()),
+  createHandler<Game[]>('get', '/me/games', [buildGame()]),
+  createHandler<Session>('post', '/auth/login', buildSession()),
+  http.post(`${FAKE_API_URL}/auth/logout`, buildEmptyResponse),
+);
+
+export function buildEmptyResponse() {
+  return new HttpResponse(null, { status: 204 });
+}
+
+export function buildRefusal(status: number, code: string) {
+  return HttpResponse.json<ErrorBody>({ code, message: code }, { status });
+}
+
+/** Replaces a route for one test. Returns the live list of the JSON bodies that it receives. */
+export function stubRoute<Body>(
+  method: Method,
+  route: string,
+  respond: (body: Body, url: URL) => Response | Promise<Response>,
+) {
+  const bodies: Body[] = [];
+  fakeApi.use(
+    http[method](FAKE_API_URL + route, async ({ request }) => {
+      const body = JSON.parse((await request.text()) || 'null');
+      bodies.push(body);
+      return respond(body, new URL(request.url));
+    }),
+  );
+  return bodies;
+}
+
+export function stubRead<Body>(route: string, body: Body) {
+  fakeApi.use(createHandler('get', route, body));
+}

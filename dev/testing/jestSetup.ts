@@ -1,0 +1,19 @@
+import '@ui/shared/i18n/i18n';
+
+import { configure } from '@testing-library/react-native';
+
+import { fakeApi } from './fakeApi';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeAll(() => fakeApi.listen({ onUnhandledRequest: 'error' }));
+afterEach(() => fakeApi.resetHandlers());
+afterAll(() => fakeApi.close());

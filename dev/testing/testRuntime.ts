@@ -1,0 +1,47 @@
+import { startBackgroundWork } from '@data/backgroundWork';
+import { loadRuntime, type Runtime } from '@data/runtime';
+import type { KeyValueStorage } from '@data/services/services';
+import { startSession } from '@data/session';
+
+import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { buildSession, buildUser, TEST_NOW_MS } from './builders';
+import { FAKE_API_URL, stubRead } from './fakeApi';
+
+const cleanups: (() => void)[] = [];
+
+afterEach(() => cleanups.splice(0).forEach(cleanUp => cleanUp()));
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async key => void values.delete(key),
+  };
+}
+
+export function createTestServices(): FakeServices {
+  const services = createFakeServices(FAKE_API_URL, createMemoryStorage());
+  services.clock.getWallTimeMs = () => TEST_NOW_MS;
+  return services;
+}
+
+/** Loads a signed-in Runtime whose background work has not started. */
+export async function createSignedInRuntime(user = buildUser()) {
+  const services = createTestServices();
+  const runtime = await loadRuntime(services);
+  stubRead('/me', user);
+  await startSession(runtime, buildSession(user));
+  return { ...runtime, services };
+}
+
+/** Starts the background work until the test ends. */
+export function startRuntime(runtime: Runtime) {
+  cleanups.push(startBackgroundWork(runtime));
+}
+
+/** Loads a second Runtime from the storage of the first, as after a kill. */
+export async function relaunchRuntime(runtime: Runtime) {
+  await runtime.persistor.flush();
+  return loadRuntime({ ...runtime.services });
+}

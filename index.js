@@ -1,0 +1,12 @@
+import 'react-native-get-random-values';
+
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/data/native/nativeServices';
+import { App } from './src/ui/app/App';
+
+const services = createNativeServices();
+
+AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -1,0 +1,42 @@
+import type { ErrorBody } from '@apiTypes';
+import { type BaseQueryFn, type FetchArgs, fetchBaseQuery } from '@reduxjs/toolkit/query/react';
+
+import type { Services } from '../services/services';
+import { sessionExpired, type SessionState } from '../store/sessionSlice';
+import { toErrorBody, UNAUTHENTICATED_CODE } from './apiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+const sendRequest: BaseQueryFn<string | FetchArgs, unknown, ErrorBody> = async (
+  args,
+  api,
+  options,
+) => {
+  const getToken = (): string | null => (api.getState() as { session: SessionState }).session.token;
+  const token = getToken();
+  const result = await fetchBaseQuery({
+    baseUrl: (api.extra as Services).apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : undefined,
+    // An empty 200 comes from a proxy, never from the API.
+    validateStatus: (response, body) => response.status === 204 || (response.ok && body !== null),
+  })(args, api, options);
+  if (!result.error) {
+    return { data: result.data };
+  }
+  const error = toErrorBody(result.error);
+  // A late 401 for an earlier token must not end the current session.
+  if (error.code === UNAUTHENTICATED_CODE && token !== null && token === getToken()) {
+    api.dispatch(sessionExpired());
+  }
+  return { error };
+};
+
+/** The options that both APIs share: render the cache first, then revalidate it. */
+export const CACHED_API_OPTIONS = {
+  baseQuery: sendRequest,
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+};

@@ -1,0 +1,13 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { CACHED_API_OPTIONS } from './baseQuery';
+import { extractPersistedCache } from './cachePersistence';
+
+/** One user's data. Each feature injects its endpoints, and sign-out clears the whole cache. */
+export const privateApi = createApi({
+  ...CACHED_API_OPTIONS,
+  reducerPath: 'privateApi',
+  extractRehydrationInfo: extractPersistedCache,
+  tagTypes: ['Profile', 'Availability'],
+  endpoints: () => ({}),
+});

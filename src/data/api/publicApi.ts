@@ -1,0 +1,37 @@
+import type { Club, Fixture, Grade, LadderRow } from '@apiTypes';
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { CACHED_API_OPTIONS } from './baseQuery';
+import { extractPersistedCache } from './cachePersistence';
+
+/** Data that needs no account. Its cache survives sign-out. */
+export const publicApi = createApi({
+  ...CACHED_API_OPTIONS,
+  reducerPath: 'publicApi',
+  extractRehydrationInfo: extractPersistedCache,
+  tagTypes: ['Fixtures'],
+  endpoints: build => ({
+    listClubs: build.query<Club[], void>({ query: () => '/clubs' }),
+    listGrades: build.query<Grade[], void>({ query: () => '/grades' }),
+    listFixtures: build.query<Fixture[], string>({
+      query: gradeId => `/fixtures?gradeId=${gradeId}`,
+      providesTags: ['Fixtures'],
+    }),
+    getFixture: build.query<Fixture, string>({
+      query: fixtureId => `/fixtures/${fixtureId}`,
+      providesTags: ['Fixtures'],
+    }),
+    getLadder: build.query<LadderRow[], string>({
+      query: gradeId => `/ladder?gradeId=${gradeId}`,
+      providesTags: ['Fixtures'],
+    }),
+  }),
+});
+
+export const {
+  useListClubsQuery,
+  useListGradesQuery,
+  useListFixturesQuery,
+  useGetFixtureQuery,
+  useGetLadderQuery,
+} = publicApi;

@@ -1,0 +1,108 @@
+import type {
+  Answer,
+  Availability,
+  AvailabilityRequest,
+  Fixture,
+  Game,
+  Person,
+  SquadMember,
+} from '@apiTypes';
+import { getAvailabilityKey } from '@domain/availability';
+
+import { availabilityApi } from '../api/availabilityApi';
+import { privateApi } from '../api/privateApi';
+import { publicApi } from '../api/publicApi';
+import type { Runtime } from '../runtime';
+import { type Notice, noticeAdded } from '../store/noticesSlice';
+import type { AppStore } from '../store/store';
+import { type QueueDependencies, WriteQueue } from './writeQueue';
+
+export type QueuedAnswer = Required<Omit<AvailabilityRequest, 'sentAt'>>;
+
+export function createAnswerQueue({
+  services,
+  store,
+  scheduler,
+}: QueueDependencies): WriteQueue<QueuedAnswer> {
+  return new WriteQueue<QueuedAnswer>(
+    {
+      storageKey: 'queue:answers:v1',
+      getKey: item => getAvailabilityKey(item.fixtureId, item.personId),
+      sendItem: async item => {
+        const sentAt = new Date(services.clock.getWallTimeMs()).toISOString();
+        const request = availabilityApi.endpoints.setAvailability.initiate(
+          { ...item, sentAt },
+          { track: false },
+        );
+        cacheAvailability(store, await store.dispatch(request).unwrap());
+      },
+      handleRefusal: ({ fixtureStartsAt }, { code }) =>
+        reportRefusal(store, { kind: 'answer', errorCode: code, fixtureStartsAt }),
+    },
+    services.storage,
+    scheduler,
+  );
+}
+
+export function queueAnswer(
+  { queues, services, store }: Runtime,
+  fixture: Fixture,
+  person: Person,
+  answer: Answer,
+): void {
+  const answeredAt = new Date(services.clock.getWallTimeMs()).toISOString();
+  queues.answers
+    .enqueueItem({ ...toWriteTarget(fixture, person), answer, answeredAt })
+    .catch(() => reportStorageFailure(store, 'answer', fixture));
+}
+
+function toWriteTarget(
+  fixture: Fixture,
+  person: Person,
+): Omit<QueuedAnswer, 'answer' | 'answeredAt'> {
+  return {
+    fixtureId: fixture.id,
+    fixtureStartsAt: fixture.startsAt,
+    personKind: person.kind,
+    personId: person.id,
+  };
+}
+
+function reportStorageFailure(store: AppStore, kind: Notice['kind'], fixture: Fixture): void {
+  store.dispatch(
+    noticeAdded({ kind, errorCode: 'storage_failed', fixtureStartsAt: fixture.startsAt }),
+  );
+}
+
+function reportRefusal(store: AppStore, notice: Notice): void {
+  store.dispatch(noticeAdded(notice));
+  store.dispatch(privateApi.util.invalidateTags(['Profile', 'Availability']));
+  store.dispatch(publicApi.util.invalidateTags(['Fixtures']));
+}
+
+/** Writes the server's reply to the cache before its item leaves the queue, so the UI never reverts. */
+function cacheAvailability(
+  store: AppStore,
+  { fixtureId, personId, answer, selected }: Availability,
+): void {
+  const { util } = availabilityApi;
+  const updateEntries = (entries: (Game | SquadMember)[]): void =>
+    entries
+      .filter(entry => entry.person.id === personId)
+      .forEach(entry => Object.assign(entry, { answer, selected }));
+
+  store.dispatch(
+    util.updateQueryData('listMyGames', undefined, games =>
+      updateEntries(games.filter(game => game.fixture.id === fixtureId)),
+    ),
+  );
+  for (const squadQuery of util.selectCachedArgsForQuery(store.getState(), 'getSquad')) {
+    store.dispatch(
+      util.updateQueryData('getSquad', squadQuery, squad =>
+        updateEntries(squad.fixture?.id === fixtureId ? squad.members : []),
+      ),
+    );
+  }
+  // A read that was already in progress can still return the earlier value.
+  store.dispatch(util.invalidateTags(['Availability']));
+}

@@ -1,0 +1,48 @@
+import { SyncScheduler } from './syncScheduler';
+
+const networkError = { code: 'network_error', message: 'offline' };
+
+function startScheduler(...sources) {
+  const scheduler = new SyncScheduler();
+  sources.forEach(source => scheduler.addSource(source));
+  scheduler.setEnabled(true);
+  return scheduler;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('doubles the retry delay up to 30 s', async () => {
+  const random = jest.spyOn(Math, 'random').mockReturnValue(1);
+  const startMs = Date.now();
+  const attemptSeconds = [];
+  startScheduler({
+    sendNext: () => {
+      attemptSeconds.push((Date.now() - startMs) / 1000);
+      return Promise.reject(networkError);
+    },
+  });
+
+  await jest.advanceTimersByTimeAsync(100_000);
+
+  random.mockRestore();
+  expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+});
+
+it('flushes one source while another is blocked', async () => {
+  const sendNext = jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
+  startScheduler({ sendNext: () => new Promise(jest.fn()) }, { sendNext });
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendNext).toHaveBeenCalledTimes(2);
+});
+
+it('stops retrying while disabled', async () => {
+  const sendNext = jest.fn().mockRejectedValue(networkError);
+  startScheduler({ sendNext }).setEnabled(false);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(sendNext).toHaveBeenCalledTimes(1);
+});

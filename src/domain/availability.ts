@@ -1,0 +1,21 @@
+import type { Answer, Fixture, SquadMember } from '@apiTypes';
+
+export const ANSWERS: readonly Answer[] = ['yes', 'no', 'maybe'];
+
+export type Reply = Answer | 'noReply';
+
+export function isAvailabilityOpen(fixture: Fixture, nowMs: number): boolean {
+  return fixture.status === 'scheduled' && nowMs < Date.parse(fixture.startsAt);
+}
+
+export function getAvailabilityKey(fixtureId: string, personId: string): string {
+  return `${fixtureId}/${personId}`;
+}
+
+export function countReplies(members: SquadMember[]): Record<Reply, number> {
+  const counts = { yes: 0, no: 0, maybe: 0, noReply: 0 };
+  for (const member of members) {
+    counts[member.answer ?? 'noReply'] += 1;
+  }
+  return counts;
+}

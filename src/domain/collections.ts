@@ -1,0 +1,22 @@
+export interface Group<Key, Item> {
+  key: Key;
+  items: [Item, ...Item[]];
+}
+
+/** Groups items by key, in order of first appearance. */
+export function groupItems<Key, Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Group<Key, Item>[] {
+  const groups = new Map<Key, Group<Key, Item>>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.items.push(item);
+    } else {
+      groups.set(key, { key, items: [item] });
+    }
+  }
+  return [...groups.values()];
+}

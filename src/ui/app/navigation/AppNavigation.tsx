@@ -1,0 +1,51 @@
+import { expiryHandled } from '@data/store/sessionSlice';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useProfileQuery } from '@ui/shared/hooks/useProfile';
+import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/useRuntime';
+import { useTheme } from '@ui/shared/theme/theme';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+
+import { linking } from './linking';
+import { RootStack } from './RootStack';
+import type { StackParamList } from './routes';
+
+export function AppNavigation(): ReactNode {
+  const { colors, isDark } = useTheme();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef<StackParamList>();
+  const [routeName, setRouteName] = useState<string>();
+  const hasExpired = useAppSelector(state => state.session.hasExpired);
+  // Keeps the profile, and so the user's roles, current on every screen.
+  useProfileQuery();
+
+  useEffect(() => {
+    if (hasExpired && routeName !== undefined) {
+      dispatch(expiryHandled());
+      navigation.dispatch(StackActions.popTo('Tabs'));
+      navigation.navigate('SignIn', { hasExpired });
+    }
+  }, [dispatch, hasExpired, navigation, routeName]);
+
+  const theme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.background } };
+  }, [colors, isDark]);
+  const updateRouteName = (): void => setRouteName(navigation.getCurrentRoute()?.name);
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      onReady={updateRouteName}
+      onStateChange={updateRouteName}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

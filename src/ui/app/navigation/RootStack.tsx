@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { EmailCodeScreen } from '@ui/features/auth/screens/EmailCodeScreen';
+import { JoinClubScreen } from '@ui/features/auth/screens/JoinClubScreen';
+import { SignInScreen } from '@ui/features/auth/screens/SignInScreen';
+import { FixtureDetailScreen } from '@ui/features/fixtures/screens/FixtureDetailScreen';
+import { EditProfileScreen } from '@ui/features/profile/screens/EditProfileScreen';
+import { SetPasswordScreen } from '@ui/features/profile/screens/SetPasswordScreen';
+import type { ReactNode } from 'react';
+
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="FixtureDetail" component={FixtureDetailScreen} />
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
+      <Stack.Screen name="JoinClub" component={JoinClubScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Fixtures: undefined;
+  MyGames: undefined;
+  Squad: undefined;
+  Me: undefined;
+};
+
+export type OnboardingStep = 'EditProfile' | 'SetPassword' | 'JoinClub';
+
+/** Present when a screen is a step that follows sign-in. */
+type OnboardingParams = { nextSteps: OnboardingStep[] } | undefined;
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  FixtureDetail: { fixtureId: string };
+  SignIn: { hasExpired: boolean } | undefined;
+  EmailCode: { email: string };
+  JoinClub: OnboardingParams;
+  EditProfile: OnboardingParams;
+  SetPassword: OnboardingParams;
+};
+
+export type ScreenPropsOf<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<StackParamList> {
+  return useNavigation<NativeStackNavigationProp<StackParamList>>();
+}

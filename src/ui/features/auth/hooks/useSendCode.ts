@@ -1,0 +1,12 @@
+import { useRequestEmailCodeMutation } from '@data/api/accountApi';
+import { useAppNavigation } from '@ui/app/navigation/routes';
+
+/** Returns a function that emails a code and then opens the screen that takes it. */
+export function useSendCode(): (email: string) => Promise<void> {
+  const navigation = useAppNavigation();
+  const [requestEmailCode] = useRequestEmailCodeMutation();
+  return async email => {
+    await requestEmailCode({ email }).unwrap();
+    navigation.navigate('EmailCode', { email });
+  };
+}

@@ -1,0 +1,68 @@
+import type { Fixture } from '@apiTypes';
+import { selectIsSignedIn } from '@data/store/sessionSlice';
+import { isAvailabilityOpen } from '@domain/availability';
+import { useAppNavigation } from '@ui/app/navigation/routes';
+import { AppText } from '@ui/shared/components/AppText';
+import { Card, ListGroup } from '@ui/shared/components/Card';
+import { ListRow } from '@ui/shared/components/ListRow';
+import { Row } from '@ui/shared/components/Stack';
+import { useNow } from '@ui/shared/hooks/useNow';
+import { useUser } from '@ui/shared/hooks/useProfile';
+import { useAppSelector } from '@ui/shared/hooks/useRuntime';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MyGame } from '../hooks/useMyGames';
+import { AnswerButtons } from './AnswerButtons';
+import { GameAnswer } from './GameAnswer';
+import { GameBadges } from './GameBadges';
+
+interface FixtureAvailabilityProps {
+  fixture: Fixture;
+  games: MyGame[];
+}
+
+/** The answer buttons of Fixture Detail: one row for each of the user's people in either squad. */
+export function FixtureAvailability({ fixture, games }: FixtureAvailabilityProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const user = useUser();
+  const isOpen = isAvailabilityOpen(fixture, useNow());
+
+  if (!isSignedIn && isOpen) {
+    return (
+      <Card>
+        <AppText variant="label">{t('availability.question')}</AppText>
+        <AnswerButtons
+          accessibilityLabel={t('availability.question')}
+          onAnswer={() => navigation.navigate('SignIn')}
+        />
+        <AppText variant="caption">{t('availability.guestHint')}</AppText>
+      </Card>
+    );
+  }
+  if (user?.membership?.status === 'pending' && isOpen) {
+    return (
+      <ListGroup>
+        <ListRow
+          icon="account-clock"
+          title={t('auth.gate.pendingTitle')}
+          subtitle={t('availability.pendingHint')}
+        />
+      </ListGroup>
+    );
+  }
+  return games
+    .filter(game => game.fixture.id === fixture.id)
+    .map(game => (
+      <Card key={game.person.id}>
+        {(game.selected || user?.roles.includes('parent')) && (
+          <Row wrap>
+            <GameBadges game={game} />
+          </Row>
+        )}
+        <GameAnswer game={{ ...game, fixture }} hasQuestion />
+      </Card>
+    ));
+}

@@ -1,0 +1,35 @@
+import { buildFixture, buildGame, buildUser } from '@dev/testing/builders';
+import { stubRead } from '@dev/testing/fakeApi';
+import { renderApp } from '@dev/testing/renderApp';
+import { createSignedInRuntime } from '@dev/testing/testRuntime';
+import { screen } from '@testing-library/react-native';
+
+const { membership } = buildUser();
+
+it.each([
+  ['no club', { membership: undefined }, 'Join a club'],
+  ['a pending membership', { membership: { ...membership, status: 'pending' } }, 'Browse fixtures'],
+  [
+    'an unconfirmed email',
+    { membership: { ...membership, status: 'pending' }, emailVerified: false },
+    'Confirm email',
+  ],
+  ['a rejected membership', { membership: { ...membership, status: 'rejected' } }, 'Apply again'],
+])('offers the next step to a user with %s', async (_description, overrides, expectedAction) => {
+  const { services } = await createSignedInRuntime(buildUser({ squads: [], ...overrides }));
+
+  await renderApp(services, 'My Games');
+
+  expect(await screen.findByRole('button', { name: expectedAction })).toBeVisible();
+});
+
+it('shows the empty state when every cached game has been played', async () => {
+  const { services } = await createSignedInRuntime();
+  stubRead('/me/games', [
+    buildGame({ fixture: buildFixture({ startsAt: '2027-03-27T09:00:00+11:00' }) }),
+  ]);
+
+  await renderApp(services, 'My Games');
+
+  expect(await screen.findByRole('heading', { name: 'No upcoming games' })).toBeVisible();
+});

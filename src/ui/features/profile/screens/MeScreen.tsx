@@ -1,0 +1,42 @@
+import { selectIsSignedIn } from '@data/store/sessionSlice';
+import { TabScreen } from '@ui/shared/components/Screen';
+import { ScrollBody } from '@ui/shared/components/ScrollBody';
+import { ListSkeleton } from '@ui/shared/components/Skeleton';
+import { useProfileQuery } from '@ui/shared/hooks/useProfile';
+import { useAppSelector } from '@ui/shared/hooks/useRuntime';
+import { QueryContent } from '@ui/shared/query/QueryContent';
+import { useRefetchOnReturn } from '@ui/shared/query/queryState';
+import { StatusBanner } from '@ui/shared/query/StatusBanner';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountSection } from '../components/AccountSection';
+import { ClubSection } from '../components/ClubSection';
+import { GuestCard, ProfileCard } from '../components/ProfileCard';
+
+export function MeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const profileQuery = useProfileQuery();
+  useRefetchOnReturn([profileQuery]);
+  return (
+    <TabScreen title={t('common.tabs.Me')}>
+      <StatusBanner queries={[profileQuery]} />
+      {isSignedIn ? (
+        <QueryContent query={profileQuery} skeleton={<ListSkeleton headerHeight={88} />}>
+          {user => (
+            <ScrollBody queries={[profileQuery]}>
+              <ProfileCard user={user} />
+              <ClubSection user={user} />
+              <AccountSection user={user} />
+            </ScrollBody>
+          )}
+        </QueryContent>
+      ) : (
+        <ScrollBody>
+          <GuestCard />
+        </ScrollBody>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+export interface RowContentProps {
+  title: string;
+  /** Text, or an element such as a status with an icon. */
+  subtitle?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+}: RowContentProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.row}>
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {leading}
+      <Column fill style={styles.text}>
+        <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {typeof subtitle === 'string' ? <AppText variant="caption">{subtitle}</AppText> : subtitle}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+function getRowLabel({ title, subtitle }: RowContentProps): string {
+  return typeof subtitle === 'string' ? `${title}, ${subtitle}` : title;
+}
+
+/** A row of a ListGroup. With `onPress` it is a button, and `trailing` defaults to a chevron. */
+export function ListRow({
+  onPress,
+  accessibilityLabel,
+  ...content
+}: RowContentProps & { onPress?: () => void; accessibilityLabel?: string }): ReactNode {
+  if (!onPress) {
+    return <RowContent {...content} />;
+  }
+  return (
+    <Touchable
+      role="button"
+      aria-label={accessibilityLabel ?? getRowLabel(content)}
+      onPress={() => onPress()}
+    >
+      <RowContent trailing={<Icon name="chevron-right" color="textSecondary" />} {...content} />
+    </Touchable>
+  );
+}
+
+export function RadioRow({
+  isSelected,
+  onSelect,
+  ...content
+}: RowContentProps & { isSelected: boolean; onSelect: () => void }): ReactNode {
+  const mark = isSelected ? (
+    <Icon name="check-circle" color="primary" size={28} />
+  ) : (
+    <Icon name="circle-outline" color="outline" size={28} />
+  );
+  return (
+    <Touchable
+      role="radio"
+      aria-label={getRowLabel(content)}
+      aria-checked={isSelected}
+      onPress={() => onSelect()}
+    >
+      <RowContent {...content} trailing={mark} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 60, paddingHorizontal: 14 },
+  text: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,89 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../theme/theme';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { layoutStyles, Row } from './Stack';
+
+const SLIDE_DISTANCE = 48;
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+}
+
+/**
+ * A bottom sheet, open while it is mounted. iOS cannot present one Modal while it dismisses
+ * another, so a flow of several steps changes the content of one Sheet.
+ */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            layoutStyles.readable,
+            styles.sheet,
+            { paddingBottom: insets.bottom + SPACING.lg },
+            slideStyle,
+          ]}
+        >
+          <Row style={styles.header}>
+            <AppText variant="heading" role="heading" style={layoutStyles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+  },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  footer: { paddingTop: SPACING.lg },
+}));

@@ -1,0 +1,20 @@
+/** Text for each error code of the API and of the app. */
+export const errors = {
+  already_member: "You're already a member of a club.",
+  availability_locked: 'Availability has closed for that game.',
+  email_taken: 'That email already has an account. Sign in instead.',
+  fixture_moved: 'The game has moved to another day, so please check it again.',
+  forbidden: "You don't have access to that. Ask your convenor if this looks wrong.",
+  invalid_code: "That code isn't right, or has expired. Check it or send a new one.",
+  invalid_credentials: "That email and password don't match.",
+  invalid_request: "Something there wasn't accepted. Check it and try again.",
+  mail_unavailable: "We couldn't send the email. Please try again in a moment.",
+  membership_not_approved: "Your club membership hasn't been approved.",
+  network_error: "We can't reach the server. Check your signal and try again.",
+  no_app: 'This device has no app for it.',
+  not_found: "That's no longer available.",
+  rate_limited: 'Too many attempts. Please wait a while and try again.',
+  storage_failed: "This device couldn't save that. Free up some space and try again.",
+  unauthenticated: 'Please sign in again.',
+  unknown: 'Something went wrong at our end. Please try again.',
+};

@@ -1,0 +1,27 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { auth } from './en/auth';
+import { availability } from './en/availability';
+import { common } from './en/common';
+import { errors } from './en/errors';
+import { fields } from './en/fields';
+import { fixtures } from './en/fixtures';
+import { profile } from './en/profile';
+import { squad } from './en/squad';
+
+const translation = { auth, availability, common, errors, fields, fixtures, profile, squad };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+// The resources are inline, so initialisation completes synchronously.
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
