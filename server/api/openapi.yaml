@@ -293,6 +293,142 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Squad' }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /clubs/{id}/squads:
+    get:
+      operationId: listClubSquads
+      summary: List a club's squads, newest season first
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/ClubSquad' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /children:
+    post:
+      operationId: createChild
+      summary: Add a child to squads of the parent's club
+      description: >-
+        Refusals: `membership_not_approved`, `child_limit_reached`, `forbidden`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChildRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Child' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /children/{id}:
+    put:
+      operationId: updateChild
+      summary: Replace a child's details and squads
+      description: >-
+        Refusals: `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChildRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Child' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: deleteChild
+      summary: Delete a child and their availability
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /selection:
+    put:
+      operationId: setSelection
+      summary: Pick or unpick a member for a game, as convenor
+      description: >-
+        Refusals: `availability_locked`, `fixture_moved`, `membership_not_approved`, `forbidden`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SelectionRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Availability' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/deletion:
+    post:
+      operationId: requestDeletion
+      summary: Mark the account for deletion
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: cancelDeletion
+      summary: Withdraw the deletion request
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /referee/matches:
+    get:
+      operationId: listRefereeMatches
+      summary: List the user's live, recent and future assignments, soonest first
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Fixture' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /referee/matches/{id}:
+    get:
+      operationId: downloadMatch
+      summary: Get everything needed to referee a match offline
+      description: >-
+        Refusals: `fixture_reassigned`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MatchDownload' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /referee/events:
+    post:
+      operationId: uploadMatchEvents
+      summary: Append to one fixture's event log, atomically
+      description: >-
+        An event whose ID is already stored is skipped. The response has the derived score and
+        status. Refusals: `fixture_reassigned`, `fixture_closed`, `event_log_conflict`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MatchEventBatch' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Fixture' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -337,6 +473,9 @@ components:
         season: { type: integer }
         halfLengthMinutes: { type: integer }
         playersPerSide: { type: integer }
+        temporaryDismissalMinutes:
+          type: integer
+          description: Absent when the grade has no blue card.
     SquadSummary:
       type: object
       required: [id, name, crestIndex]
@@ -384,6 +523,13 @@ components:
         homeScore: { type: integer, nullable: true }
         awayScore: { type: integer, nullable: true }
         updatedAt: { type: string, format: date-time }
+        clock:
+          allOf: [{ $ref: '#/components/schemas/LiveClock' }]
+          description: Present while the fixture is live.
+        timeline:
+          type: array
+          items: { $ref: '#/components/schemas/TimelineEvent' }
+          description: The standing goals and cards. Only `getFixture` sends it.
     LadderRow:
       type: object
       required: [position, squadId, squadName, played, won, drawn, lost, gf, ga, gd, points]
@@ -454,7 +600,7 @@ components:
       enum: [player, parent, convenor, referee]
     User:
       type: object
-      required: [id, email, name, emailVerified, hasPassword, roles, squads]
+      required: [id, email, name, emailVerified, hasPassword, roles, squads, children]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
@@ -468,6 +614,8 @@ components:
           type: array
           items: { $ref: '#/components/schemas/UserSquad' }
           description: The user's squads and their children's, newest season first.
+        children: { type: array, items: { $ref: '#/components/schemas/Child' } }
+        deletionRequestedAt: { type: string, format: date-time }
     UserSquad:
       type: object
       required: [id, name, crestIndex, gradeId, gradeName, season, isMember, isConvenor]
@@ -606,3 +754,171 @@ components:
           description: Sent to convenors only. For a child, the parent's number.
         answer: { $ref: '#/components/schemas/Answer' }
         selected: { type: boolean }
+    ClubSquad:
+      type: object
+      required: [id, name, crestIndex, gradeName, season]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        crestIndex: { type: integer }
+        gradeName: { type: string }
+        season: { type: integer }
+    Child:
+      type: object
+      required: [id, name, birthYear, squadIds]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        birthYear: { type: integer }
+        squadIds: { type: array, items: { type: string, format: uuid } }
+    ChildRequest:
+      type: object
+      required: [name, birthYear, squadIds]
+      properties:
+        name:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        birthYear:
+          type: integer
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        squadIds:
+          type: array
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { binding: 'required,max=20,unique' }
+    SelectionRequest:
+      type: object
+      required: [fixtureId, squadId, personKind, personId, selected]
+      properties:
+        fixtureId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        squadId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        personKind:
+          allOf: [{ $ref: '#/components/schemas/PersonKind' }]
+          x-oapi-codegen-extra-tags: { binding: 'oneof=user child' }
+        personId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        selected: { type: boolean }
+        fixtureStartsAt:
+          type: string
+          format: date-time
+          description: The kick-off that the convenor saw.
+    MatchEventType:
+      type: string
+      enum: [start, pause, resume, halftime, end, goal, card, undo]
+    Team:
+      type: string
+      enum: [home, away]
+    CardColour:
+      type: string
+      enum: [yellow, red, blue]
+    PersonRef:
+      type: object
+      required: [kind, id]
+      properties:
+        kind:
+          allOf: [{ $ref: '#/components/schemas/PersonKind' }]
+          x-oapi-codegen-extra-tags: { binding: 'oneof=user child' }
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+    MatchEvent:
+      type: object
+      required: [id, sequence, type, clockSeconds, deviceTime]
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        sequence:
+          type: integer
+          description: Starts at 1 and has no gap.
+          x-oapi-codegen-extra-tags: { binding: 'min=1,max=5000' }
+        type:
+          allOf: [{ $ref: '#/components/schemas/MatchEventType' }]
+          x-oapi-codegen-extra-tags:
+            { binding: 'oneof=start pause resume halftime end goal card undo' }
+        clockSeconds:
+          type: integer
+          x-oapi-codegen-extra-tags: { binding: 'min=0,max=86400' }
+        deviceTime:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        team:
+          allOf: [{ $ref: '#/components/schemas/Team' }]
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=home away' }
+        cardColour:
+          allOf: [{ $ref: '#/components/schemas/CardColour' }]
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=yellow red blue' }
+        playerLabel:
+          type: string
+          description: 'An upload accepts only `#<number>`. A download has the public label.'
+        player: { $ref: '#/components/schemas/PersonRef' }
+        targetEventId:
+          type: string
+          format: uuid
+          description: The event that an `undo` reverses.
+    MatchEventBatch:
+      type: object
+      required: [fixtureId, events]
+      properties:
+        fixtureId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+        events:
+          type: array
+          items: { $ref: '#/components/schemas/MatchEvent' }
+          x-oapi-codegen-extra-tags: { binding: 'min=1,max=200,dive' }
+    RosterPlayer:
+      type: object
+      required: [person, selected]
+      properties:
+        person: { $ref: '#/components/schemas/Person' }
+        selected: { type: boolean }
+    MatchDownload:
+      type: object
+      required: [fixture, halfLengthMinutes, homeRoster, awayRoster, events, isClosed]
+      properties:
+        fixture: { $ref: '#/components/schemas/Fixture' }
+        halfLengthMinutes: { type: integer }
+        temporaryDismissalMinutes: { type: integer }
+        homeRoster:
+          type: array
+          items: { $ref: '#/components/schemas/RosterPlayer' }
+          description: Picked players first.
+        awayRoster: { type: array, items: { $ref: '#/components/schemas/RosterPlayer' } }
+        events: { type: array, items: { $ref: '#/components/schemas/MatchEvent' } }
+        isClosed:
+          type: boolean
+          description: An upload would be refused with `fixture_closed`.
+    LiveClock:
+      type: object
+      required: [seconds, isHalfTime]
+      properties:
+        seconds:
+          type: integer
+          description: The match clock at the latest clock event.
+        runningSince:
+          type: string
+          format: date-time
+          description: The time of that event. Absent while the clock is stopped.
+        isHalfTime: { type: boolean }
+    TimelineEvent:
+      type: object
+      description: A card when it has `cardColour`, and otherwise a goal.
+      required: [id, team, clockSeconds]
+      properties:
+        id: { type: string, format: uuid }
+        team: { $ref: '#/components/schemas/Team' }
+        clockSeconds: { type: integer }
+        cardColour: { $ref: '#/components/schemas/CardColour' }
+        playerLabel: { type: string }

@@ -40,7 +40,7 @@ var (
 	familyGrade = grade{name: "Walking Families", squadSuffix: "Family", dayOffset: 1, firstHour: 13, adultCount: 6}
 	grades      = []grade{
 		mainGrade,
-		{name: "Over 70s", squadSuffix: "Veterans", dayOffset: 3, firstHour: 10, adultCount: 8},
+		{name: "Over 70s", squadSuffix: "Veterans", dayOffset: 4, firstHour: 10, adultCount: 8},
 		familyGrade,
 	}
 )

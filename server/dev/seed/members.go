@@ -9,19 +9,11 @@ import (
 	"github.com/google/uuid"
 
 	"walkingfootballsquad.org/server/internal/account"
-	"walkingfootballsquad.org/server/internal/availability"
 	"walkingfootballsquad.org/server/internal/competition"
-	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
 )
 
 var codePattern = regexp.MustCompile(`\d{6}`)
-
-// answerCycle is the answers of a squad's members in order. An empty one is no reply.
-var answerCycle = []model.Answer{
-	model.AnswerMaybe, model.AnswerYes, model.AnswerYes, model.AnswerNo, model.AnswerYes,
-	"", "", model.AnswerYes, "", model.AnswerYes,
-}
 
 func (s *seeder) createLogins(ctx context.Context) error {
 	all := []login{s.logins.Player, s.logins.Convenor, s.logins.Parent, s.logins.Referee, s.logins.Pending, s.logins.Unassigned}
@@ -122,40 +114,4 @@ func (s *seeder) joinClub(ctx context.Context, email string, clubID uuid.UUID) e
 	}
 	_, err := s.Squads.ApproveMembership(ctx, email, competition.SquadSelector{})
 	return err
-}
-
-// answerNextGames answers the next game of each of the home club's squads. The player login has not replied.
-func (s *seeder) answerNextGames(ctx context.Context) error {
-	for _, seedGrade := range grades {
-		homeSquad, err := s.findSquad(seedGrade, homeClubIndex)
-		if err != nil {
-			return err
-		}
-		if err := s.answerNextGame(ctx, homeSquad.ID); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func (s *seeder) answerNextGame(ctx context.Context, squadID uuid.UUID) error {
-	fixtures, err := competition.ListScheduledFixtures(s.DB, squadID, s.now)
-	if err != nil {
-		return err
-	}
-	roster, err := database.FindRows[model.RosterEntry](s.DB.Where("squad_id = ?", squadID).Order("person_name"))
-	if err != nil {
-		return err
-	}
-	for index, entry := range roster {
-		answer := answerCycle[index%len(answerCycle)]
-		if answer == "" || entry.PersonID == s.userIDs[s.logins.Player.Email] {
-			continue
-		}
-		input := availability.AnswerInput{FixtureID: fixtures[0].ID, Person: entry.GetPerson(), Answer: answer}
-		if _, err := s.Availability.SetAnswer(ctx, entry.AccountUserID, input); err != nil {
-			return err
-		}
-	}
-	return nil
 }

@@ -76,13 +76,14 @@ func (s *seeder) buildRow(seedGrade grade, round, index int) fixturecsv.Row {
 	if isToday {
 		row.KickOff = fixturecsv.NewKickOff(s.now.Add(kickOffsFromNow[index]), s.Location)
 	}
-	if round < currentRound || (isToday && index == finishedFixtureIndex) {
+	isRefereed := seedGrade == mainGrade && (index == laterFixtureIndex || (isToday && index != postponedFixtureIndex))
+	if round < currentRound && !isRefereed {
 		row.Score = &fixturecsv.Score{Home: s.random.IntN(maxGoals + 1), Away: s.random.IntN(maxGoals)}
 	}
 	if isToday && index == postponedFixtureIndex {
 		row.Status = model.FixturePostponed
 	}
-	if (seedGrade == mainGrade && index == laterFixtureIndex) || (isToday && index == startedFixtureIndex) {
+	if isRefereed {
 		row.RefereeEmail = s.logins.Referee.Email
 	}
 	return row

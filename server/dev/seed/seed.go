@@ -85,7 +85,10 @@ func (s *seeder) runSteps(ctx context.Context) error {
 	if err != nil || len(clubs) > 0 {
 		return err
 	}
-	steps := []func(context.Context) error{s.createLogins, s.importSeason, s.createRosters, s.answerNextGames}
+	steps := []func(context.Context) error{
+		s.createLogins, s.importSeason, s.createRosters, s.createChildren,
+		s.answerNextGames, s.pickNextSquad, s.refereeMatches,
+	}
 	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {
 			return fmt.Errorf("seed database: %w", err)

@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"regexp"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,7 +24,12 @@ type ProfileUpdate struct {
 
 // GetUser returns the user with userID.
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
-	return database.TakeRow[model.User](s.DB.WithContext(ctx).Where("id = ?", userID), ErrUnauthenticated)
+	return GetUser(s.DB.WithContext(ctx), userID)
+}
+
+// GetUser returns the user with userID.
+func GetUser(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
+	return database.TakeRow[model.User](tx.Where("id = ?", userID), ErrUnauthenticated)
 }
 
 // UpdateProfile changes a user's name or phone number.
@@ -71,4 +77,20 @@ func GetVerifiedUserByEmail(tx *gorm.DB, rawEmail string) (model.User, error) {
 
 func updateUser(tx *gorm.DB, userID uuid.UUID, columns map[string]any) error {
 	return database.WrapError("update user", tx.Model(&model.User{ID: userID}).Updates(columns))
+}
+
+// RequestDeletion marks the account for deletion. A repeat keeps the time of the first request.
+func RequestDeletion(tx *gorm.DB, userID uuid.UUID, now time.Time) (isFirstRequest bool, err error) {
+	result := tx.Model(&model.User{ID: userID}).Where("deletion_requested_at IS NULL").Update("deletion_requested_at", now)
+	return result.RowsAffected > 0, database.WrapError("mark user for deletion", result)
+}
+
+// CancelDeletion removes the mark of RequestDeletion.
+func (s *Service) CancelDeletion(ctx context.Context, userID uuid.UUID) error {
+	return updateUser(s.DB.WithContext(ctx), userID, map[string]any{"deletion_requested_at": nil})
+}
+
+// DeleteUser deletes a user. Foreign keys then delete or anonymise every row that refers to them.
+func DeleteUser(tx *gorm.DB, userID uuid.UUID) error {
+	return database.WrapError("delete user", tx.Delete(&model.User{ID: userID}))
 }

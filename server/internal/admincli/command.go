@@ -11,6 +11,7 @@ import (
 	"github.com/spf13/cobra"
 
 	"walkingfootballsquad.org/server/internal/competition"
+	"walkingfootballsquad.org/server/internal/deletion"
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/squad"
 )
@@ -21,6 +22,7 @@ type Services struct {
 	Competition *competition.Service
 	Fixtures    *fixtureadmin.Service
 	Squads      *squad.Service
+	Deletions   *deletion.Service
 }
 
 // Connector opens the Services for one command. It runs after flag parsing, so --help needs no database.
@@ -29,14 +31,16 @@ type Connector func(ctx context.Context) (Services, io.Closer, error)
 // invocation is one run of a command.
 type invocation struct {
 	Services
-	args   []string
-	output strings.Builder
+	args    []string
+	command *cobra.Command
+	output  strings.Builder
 }
 
 // NewCommand returns the admin command and its subcommands.
 func NewCommand(connect Connector) *cobra.Command {
 	return newGroup("admin", "Manage the association's data",
-		newFixturesCommand(connect), newMembershipsCommand(connect), newSquadsCommand(connect))
+		newFixturesCommand(connect), newMembershipsCommand(connect), newSquadsCommand(connect),
+		newClubsCommand(connect), newGradesCommand(connect), newDeletionsCommand(connect))
 }
 
 func newGroup(use, short string, subcommands ...*cobra.Command) *cobra.Command {
@@ -61,9 +65,12 @@ func newAction(connect Connector, use, short string, run func(context.Context, *
 			}
 			defer func() { err = errors.Join(err, connection.Close()) }()
 
-			call := &invocation{Services: services, args: args}
+			call := &invocation{Services: services, args: args, command: command}
 			if err := run(command.Context(), call); err != nil {
 				return err
+			}
+			if call.output.Len() == 0 {
+				call.printLine("Done.")
 			}
 			_, err = io.WriteString(command.OutOrStdout(), call.output.String())
 			return err
@@ -80,4 +87,16 @@ func requireFlags(command *cobra.Command, names ...string) {
 	for _, name := range names {
 		cobra.CheckErr(command.MarkFlagRequired(name))
 	}
+}
+
+// getIfSet returns a pointer to a flag's value, or nil when the flag was not passed.
+func getIfSet[Value any](call *invocation, flagName string, value Value) *Value {
+	if !call.command.Flags().Changed(flagName) {
+		return nil
+	}
+	return &value
+}
+
+func (i *invocation) getTextIfSet(flagName string) *string {
+	return getIfSet(i, flagName, i.command.Flag(flagName).Value.String())
 }

@@ -16,9 +16,11 @@ import (
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/config"
 	"walkingfootballsquad.org/server/internal/database"
+	"walkingfootballsquad.org/server/internal/deletion"
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/httpapi"
 	"walkingfootballsquad.org/server/internal/mail"
+	"walkingfootballsquad.org/server/internal/referee"
 	"walkingfootballsquad.org/server/internal/squad"
 )
 
@@ -47,6 +49,8 @@ func NewHandlers(db *gorm.DB, dependencies Dependencies) *httpapi.Handlers {
 		Competition:  &competition.Service{DB: db},
 		Squads:       &squad.Service{DB: db, Now: now},
 		Availability: &availability.Service{DB: db, Now: now, Location: location},
+		Deletions:    &deletion.Service{DB: db, Now: now},
+		Referee:      &referee.Service{DB: db, Now: now, Location: location},
 	}
 }
 
@@ -55,6 +59,7 @@ func NewAdminServices(db *gorm.DB, now func() time.Time, location *time.Location
 	return admincli.Services{
 		Location:    location,
 		Competition: &competition.Service{DB: db},
+		Deletions:   &deletion.Service{DB: db, Now: now},
 		Fixtures:    &fixtureadmin.Service{DB: db, Now: now, Location: location},
 		Squads:      &squad.Service{DB: db, Now: now},
 	}

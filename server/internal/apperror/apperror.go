@@ -1,7 +1,10 @@
 // Package apperror defines the refusals that feature packages return to their callers.
 package apperror
 
-import "fmt"
+import (
+	"errors"
+	"fmt"
+)
 
 // Kind classifies an Error. Each transport maps it to its own status once.
 type Kind int
@@ -47,4 +50,10 @@ func NewForbidden(format string, args ...any) *Error {
 // NewNotFound returns a not_found error.
 func NewNotFound(format string, args ...any) *Error {
 	return New(KindNotFound, "not_found", format, args...)
+}
+
+// IsNotFound reports whether err is an Error of KindNotFound.
+func IsNotFound(err error) bool {
+	refusal, isRefusal := errors.AsType[*Error](err)
+	return isRefusal && refusal.Kind == KindNotFound
 }

@@ -90,7 +90,7 @@ func upsertAnswer(tx *gorm.DB, userID uuid.UUID, input AnswerInput, now time.Tim
 		UpdatedAt:     now,
 	}
 	result := tx.Clauses(clause.Returning{}, clause.OnConflict{
-		Columns:   []clause.Column{{Name: "fixture_id"}, {Name: "person_id"}},
+		Columns:   availabilityKey,
 		DoUpdates: clause.AssignmentColumns([]string{"answer", "answered_at", "set_by_user_id", "updated_at"}),
 		Where: clause.Where{Exprs: []clause.Expression{
 			gorm.Expr("availabilities.answered_at IS NULL OR availabilities.answered_at <= excluded.answered_at"),

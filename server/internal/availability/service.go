@@ -6,10 +6,13 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
 )
+
+var availabilityKey = []clause.Column{{Name: "fixture_id"}, {Name: "person_id"}}
 
 // Service reads and writes availability on behalf of a user.
 type Service struct {

@@ -42,6 +42,14 @@ func UpsertFixtures(tx *gorm.DB, now time.Time, fixtures ...model.Fixture) error
 	return err
 }
 
+// DeleteFixture deletes a fixture that has no match events.
+func DeleteFixture(tx *gorm.DB, fixture model.Fixture) error {
+	if err := explainWriteError(tx.Delete(&fixture), "fixture "+fixture.ID.String(), "match events"); err != nil {
+		return err
+	}
+	return RenumberFinalsRounds(tx, fixture.GradeID)
+}
+
 // RenumberFinalsRounds numbers a grade's finals rounds after its last regular round, by first kick-off.
 func RenumberFinalsRounds(tx *gorm.DB, gradeID uuid.UUID) error {
 	return database.WrapError("renumber finals rounds", tx.Exec(`

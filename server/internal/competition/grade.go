@@ -11,14 +11,6 @@ import (
 	"walkingfootballsquad.org/server/internal/model"
 )
 
-const (
-	defaultHalfLengthMinutes = 20
-	defaultPlayersPerSide    = 6
-
-	minSeason = 1850
-	maxSeason = 2200
-)
-
 // ListGrades returns every grade, newest season first.
 func (s *Service) ListGrades(ctx context.Context) ([]model.Grade, error) {
 	return database.FindRows[model.Grade](s.DB.WithContext(ctx).Order("season DESC, lower(name)"))
@@ -28,22 +20,6 @@ func (s *Service) ListGrades(ctx context.Context) ([]model.Grade, error) {
 func GetGrade(tx *gorm.DB, gradeID uuid.UUID) (model.Grade, error) {
 	return database.TakeRow[model.Grade](tx.Where("id = ?", gradeID),
 		apperror.NewNotFound("no grade has id %s", gradeID))
-}
-
-// FindOrCreateGrade returns the season's grade with a validated name, ignoring case.
-func FindOrCreateGrade(tx *gorm.DB, name string, season int) (model.Grade, error) {
-	if season < minSeason || season > maxSeason {
-		return model.Grade{}, apperror.NewInvalid("season %d is not a year from %d to %d", season, minSeason, maxSeason)
-	}
-	var grade model.Grade
-	result := tx.Where("season = ? AND lower(name) = lower(?)", season, name).Attrs(model.Grade{
-		ID:                uuid.New(),
-		Name:              name,
-		Season:            season,
-		HalfLengthMinutes: defaultHalfLengthMinutes,
-		PlayersPerSide:    defaultPlayersPerSide,
-	}).FirstOrCreate(&grade)
-	return grade, database.WrapError("select or insert grade", result)
 }
 
 // GradeFilter narrows an admin query by grade. A zero field matches every grade.

@@ -1,6 +1,7 @@
 package competition
 
 import (
+	"context"
 	"fmt"
 	"strings"
 
@@ -46,9 +47,7 @@ func GetSquad(tx *gorm.DB, squadID uuid.UUID) (Squad, error) {
 
 // ResolveSquad returns the one squad that selector matches.
 func ResolveSquad(tx *gorm.DB, selector SquadSelector) (Squad, error) {
-	squads, err := database.FindRows[Squad](selector.Grade.ApplyTo(QuerySquads(tx)).
-		Where("lower(squads.name) = lower(?)", validation.NormalizeLine(selector.Name)).
-		Order("grades.season DESC, grades.name"))
+	squads, err := ListSquads(tx.Where("lower(squads.name) = lower(?)", validation.NormalizeLine(selector.Name)), selector.Grade)
 	if err != nil {
 		return Squad{}, err
 	}
@@ -66,8 +65,17 @@ func ResolveSquad(tx *gorm.DB, selector SquadSelector) (Squad, error) {
 	return squads[0], nil
 }
 
-// InsertSquad creates a squad with a validated name.
-func InsertSquad(tx *gorm.DB, gradeID, clubID uuid.UUID, name string) (model.Squad, error) {
-	squad := model.Squad{ID: uuid.New(), ClubID: clubID, GradeID: gradeID, Name: name}
-	return squad, database.WrapError("insert squad", tx.Create(&squad))
+// ListSquads returns the squads of the grades that filter matches, newest season first.
+func (s *Service) ListSquads(ctx context.Context, filter GradeFilter) ([]Squad, error) {
+	return ListSquads(s.DB.WithContext(ctx), filter)
+}
+
+// ListClubSquads returns a club's squads, newest season first.
+func (s *Service) ListClubSquads(ctx context.Context, clubID uuid.UUID) ([]Squad, error) {
+	return ListSquads(s.DB.WithContext(ctx).Where("squads.club_id = ?", clubID), GradeFilter{})
+}
+
+// ListSquads returns the squads of the grades that filter matches, newest season first.
+func ListSquads(tx *gorm.DB, filter GradeFilter) ([]Squad, error) {
+	return database.FindRows[Squad](filter.ApplyTo(QuerySquads(tx)).Order("grades.season DESC, grades.name, squads.name"))
 }

@@ -29,7 +29,7 @@ type fixtureChange struct {
 
 // setOutcome sets the status and the admin's score, which is nil unless the status is final.
 func setOutcome(fixture *model.Fixture, status model.FixtureStatus, score *fixturecsv.Score) {
-	fixture.Status = status
+	fixture.Status, fixture.ResultReason = status, ""
 	fixture.HomeScore, fixture.AwayScore, fixture.ResultSource = nil, nil, model.ResultSourceNone
 	if score != nil {
 		fixture.HomeScore, fixture.AwayScore, fixture.ResultSource = &score.Home, &score.Away, model.ResultSourceAdmin

@@ -19,6 +19,7 @@ var publicRoutes = map[string]bool{
 	"GET /healthz":            true,
 	"GET /readyz":             true,
 	"GET /clubs":              true,
+	"GET /clubs/:id/squads":   true,
 	"GET /grades":             true,
 	"GET /fixtures":           true,
 	"GET /fixtures/:id":       true,

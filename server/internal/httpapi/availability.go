@@ -51,6 +51,23 @@ func (h *Handlers) GetSquad(ctx context.Context, request api.GetSquadRequestObje
 	}, nil
 }
 
+// SetSelection handles PUT /selection.
+func (h *Handlers) SetSelection(ctx context.Context, request api.SetSelectionRequestObject) (api.SetSelectionResponseObject, error) {
+	body := request.Body
+	person := model.PersonRef{Kind: model.PersonKind(body.PersonKind), ID: body.PersonID}
+	stored, err := h.Availability.SetSelection(ctx, getCaller(ctx).UserID, availability.SelectionInput{
+		FixtureID:       body.FixtureID,
+		SquadID:         body.SquadID,
+		Person:          person,
+		Selected:        body.Selected,
+		FixtureStartsAt: body.FixtureStartsAt,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return api.SetSelection200JSONResponse(h.toAvailability(stored, person)), nil
+}
+
 func (h *Handlers) toGame(game availability.Game) api.Game {
 	return api.Game{
 		Fixture:  h.toFixture(game.Fixture),

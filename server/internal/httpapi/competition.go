@@ -41,7 +41,13 @@ func (h *Handlers) GetFixture(ctx context.Context, request api.GetFixtureRequest
 	if err != nil {
 		return nil, err
 	}
-	return api.GetFixture200JSONResponse(h.toFixture(fixture)), nil
+	events, err := h.Referee.ListTimeline(ctx, fixture.Fixture)
+	if err != nil {
+		return nil, err
+	}
+	response := h.toFixture(fixture)
+	response.Timeline = new(mapSlice(events, toTimelineEvent))
+	return api.GetFixture200JSONResponse(response), nil
 }
 
 // GetLadder handles GET /ladder.
@@ -59,11 +65,12 @@ func toClub(club model.Club) api.Club {
 
 func toGrade(grade model.Grade) api.Grade {
 	return api.Grade{
-		ID:                grade.ID,
-		Name:              grade.Name,
-		Season:            grade.Season,
-		HalfLengthMinutes: grade.HalfLengthMinutes,
-		PlayersPerSide:    grade.PlayersPerSide,
+		ID:                        grade.ID,
+		Name:                      grade.Name,
+		Season:                    grade.Season,
+		HalfLengthMinutes:         grade.HalfLengthMinutes,
+		PlayersPerSide:            grade.PlayersPerSide,
+		TemporaryDismissalMinutes: omitZero(grade.TemporaryDismissalMinutes),
 	}
 }
 
@@ -83,6 +90,7 @@ func (h *Handlers) toFixture(fixture competition.Fixture) api.Fixture {
 		AwaySquad:   api.SquadSummary{ID: fixture.AwaySquadID, Name: fixture.AwaySquadName, CrestIndex: fixture.AwayCrestIndex},
 		HomeScore:   fixture.HomeScore,
 		AwayScore:   fixture.AwayScore,
+		Clock:       h.toLiveClock(fixture.Fixture),
 		UpdatedAt:   h.toLocalTime(fixture.UpdatedAt),
 	}
 }

@@ -32,6 +32,16 @@ func (h *Handlers) SetPassword(ctx context.Context, request api.SetPasswordReque
 	return api.SetPassword204Response{}, h.Accounts.SetPassword(ctx, getCaller(ctx).Session, request.Body.Password)
 }
 
+// RequestDeletion handles POST /me/deletion.
+func (h *Handlers) RequestDeletion(ctx context.Context, _ api.RequestDeletionRequestObject) (api.RequestDeletionResponseObject, error) {
+	return api.RequestDeletion204Response{}, h.Deletions.RequestDeletion(ctx, getCaller(ctx).UserID)
+}
+
+// CancelDeletion handles DELETE /me/deletion.
+func (h *Handlers) CancelDeletion(ctx context.Context, _ api.CancelDeletionRequestObject) (api.CancelDeletionResponseObject, error) {
+	return api.CancelDeletion204Response{}, h.Accounts.CancelDeletion(ctx, getCaller(ctx).UserID)
+}
+
 func (h *Handlers) loadUser(ctx context.Context, userID uuid.UUID) (api.User, error) {
 	user, err := h.Accounts.GetUser(ctx, userID)
 	if err != nil {
@@ -42,15 +52,17 @@ func (h *Handlers) loadUser(ctx context.Context, userID uuid.UUID) (api.User, er
 		return api.User{}, err
 	}
 	return api.User{
-		ID:            user.ID,
-		Email:         user.Email,
-		Name:          user.Name,
-		Phone:         omitZero(user.Phone),
-		EmailVerified: user.EmailVerifiedAt != nil,
-		HasPassword:   user.PasswordHash != "",
-		Roles:         mapSlice(affiliation.Roles, func(role string) api.Role { return api.Role(role) }),
-		Membership:    mapPointer(affiliation.Membership, toMembership),
-		Squads:        mapSlice(affiliation.Squads, toUserSquad),
+		ID:                  user.ID,
+		Email:               user.Email,
+		Name:                user.Name,
+		Phone:               omitZero(user.Phone),
+		EmailVerified:       user.EmailVerifiedAt != nil,
+		HasPassword:         user.PasswordHash != "",
+		Roles:               mapSlice(affiliation.Roles, func(role string) api.Role { return api.Role(role) }),
+		Membership:          mapPointer(affiliation.Membership, toMembership),
+		Squads:              mapSlice(affiliation.Squads, toUserSquad),
+		Children:            mapSlice(affiliation.Children, toChild),
+		DeletionRequestedAt: mapPointer(user.DeletionRequestedAt, h.toLocalTime),
 	}, nil
 }
 

@@ -16,6 +16,8 @@ import (
 	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/availability"
 	"walkingfootballsquad.org/server/internal/competition"
+	"walkingfootballsquad.org/server/internal/deletion"
+	"walkingfootballsquad.org/server/internal/referee"
 	"walkingfootballsquad.org/server/internal/squad"
 )
 
@@ -29,6 +31,8 @@ type Handlers struct {
 	Competition  *competition.Service
 	Squads       *squad.Service
 	Availability *availability.Service
+	Deletions    *deletion.Service
+	Referee      *referee.Service
 }
 
 // RouterOptions configures NewRouter.

@@ -20,6 +20,8 @@ type Grade struct {
 	Season            int
 	HalfLengthMinutes int
 	PlayersPerSide    int
+	// TemporaryDismissalMinutes is 0 when the grade has no blue card.
+	TemporaryDismissalMinutes int
 }
 
 // Squad is a club's team in one grade.
@@ -52,6 +54,13 @@ const (
 	ResultSourceAdmin   ResultSource = "admin"
 )
 
+// LiveClock is the match clock at a fixture's latest clock event. ClockRunningSince is nil while it is stopped.
+type LiveClock struct {
+	ClockSeconds      int
+	ClockRunningSince *time.Time
+	IsHalfTime        bool
+}
+
 // Fixture is a match between two squads of a grade. FinalsName is empty in a regular round.
 type Fixture struct {
 	ID            uuid.UUID
@@ -68,8 +77,10 @@ type Fixture struct {
 	HomeScore     *int
 	AwayScore     *int
 	ResultSource  ResultSource
+	ResultReason  string
 	// HasStarted is true while the event log has a standing start event, whatever Status is.
 	HasStarted bool
+	LiveClock
 	// Revision rises with every change.
 	Revision  int
 	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
@@ -83,4 +94,14 @@ func (f Fixture) StartsOnDayOf(instant time.Time, location *time.Location) bool 
 // IsRefereedBy reports whether userID is the assigned referee.
 func (f Fixture) IsRefereedBy(userID uuid.UUID) bool {
 	return f.RefereeUserID != nil && *f.RefereeUserID == userID
+}
+
+// IsCalledOff reports whether the fixture is postponed or cancelled.
+func (f Fixture) IsCalledOff() bool {
+	return f.Status == FixturePostponed || f.Status == FixtureCancelled
+}
+
+// IsClosedToReferee reports whether the admin has called the fixture off or decided its result.
+func (f Fixture) IsClosedToReferee() bool {
+	return f.IsCalledOff() || f.ResultSource == ResultSourceAdmin
 }

@@ -9,8 +9,12 @@ import (
 	"walkingfootballsquad.org/server/internal/model"
 )
 
-// JuniorPlayerLabel replaces a child's name for anyone who may not see it.
-const JuniorPlayerLabel = "Junior player"
+const (
+	// JuniorPlayerLabel replaces a child's name for anyone who may not see it.
+	JuniorPlayerLabel = "Junior player"
+	// FormerMemberLabel replaces the name of a deleted person.
+	FormerMemberLabel = "Former member"
+)
 
 var errMembershipNotApproved = apperror.New(apperror.KindForbidden, "membership_not_approved",
 	"an approved club membership is required")
@@ -45,4 +49,13 @@ func RequireAccess(tx *gorm.DB, userID, squadID uuid.UUID) (Access, error) {
 func RequireApprovedMembership(tx *gorm.DB, userID uuid.UUID) (model.ClubMembership, error) {
 	query := tx.Where("user_id = ? AND status = ?", userID, model.MembershipApproved)
 	return database.TakeRow[model.ClubMembership](query, errMembershipNotApproved)
+}
+
+// RequireConvenor refuses a user who is not a convenor of the squad.
+func RequireConvenor(tx *gorm.DB, userID, squadID uuid.UUID) error {
+	access, err := RequireAccess(tx, userID, squadID)
+	if err == nil && !access.IsConvenor {
+		return apperror.NewForbidden("the user is not a convenor of squad %s", squadID)
+	}
+	return err
 }

@@ -15,6 +15,7 @@ type Affiliation struct {
 	// Membership is nil until the user applies to a club.
 	Membership *Membership
 	Squads     []UserSquad
+	Children   []Child
 	// Roles holds any of player, parent, convenor and referee.
 	Roles []string
 }
@@ -45,6 +46,9 @@ func (s *Service) GetAffiliation(ctx context.Context, userID uuid.UUID) (Affilia
 		affiliation.Membership = &memberships[0]
 	}
 	if affiliation.Squads, err = listUserSquads(db, userID); err != nil {
+		return Affiliation{}, err
+	}
+	if affiliation.Children, err = listChildren(db, userID); err != nil {
 		return Affiliation{}, err
 	}
 	affiliation.Roles, err = database.FindRows[string](db.Raw(rolesSQL, map[string]any{"userID": userID}))

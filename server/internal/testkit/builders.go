@@ -14,6 +14,7 @@ import (
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/squad"
 )
 
 // ClientIP is the address of every caller that a builder creates.
@@ -140,5 +141,36 @@ func (e *Environment) CreateConvenor(name, squadName string) User {
 func (e *Environment) SetAnswer(user User, fixtureID uuid.UUID, answer model.Answer) {
 	_, err := e.Availability.SetAnswer(e.t.Context(), user.ID,
 		availability.AnswerInput{FixtureID: fixtureID, Person: user.Person, Answer: answer})
+	require.NoError(e.t, err)
+}
+
+// CreateChild adds a child of parent to squadName. The result has the parent's session and the child's Person.
+func (e *Environment) CreateChild(parent User, name, squadName string) User {
+	child, err := e.Squads.CreateChild(e.t.Context(), parent.ID,
+		squad.ChildInput{Name: name, BirthYear: 2014, SquadIDs: []uuid.UUID{e.FindSquad(squadName).ID}})
+	require.NoError(e.t, err)
+	parent.Person = model.PersonRef{Kind: model.PersonChild, ID: child.ID}
+	return parent
+}
+
+// CreateReferee creates a user with no club who referees Ash v Birch.
+func (e *Environment) CreateReferee(name string) User {
+	user := e.CreateUser(name)
+	e.UpdateFirstFixture("--referee", user.Email)
+	return user
+}
+
+// UpdateFirstFixture runs `fixtures update` on Ash v Birch.
+func (e *Environment) UpdateFirstFixture(flags ...string) {
+	e.t.Helper()
+	e.MustRunAdmin(append([]string{"fixtures", "update", e.FindFixture("Ash", "Birch").ID.String()}, flags...)...)
+}
+
+// SetSelection picks or unpicks a member of Ash for Ash v Birch.
+func (e *Environment) SetSelection(convenor, member User, isSelected bool) {
+	fixture := e.FindFixture("Ash", "Birch")
+	_, err := e.Availability.SetSelection(e.t.Context(), convenor.ID, availability.SelectionInput{
+		FixtureID: fixture.ID, SquadID: fixture.HomeSquadID, Person: member.Person, Selected: isSelected,
+	})
 	require.NoError(e.t, err)
 }

@@ -39,6 +39,7 @@ CREATE TABLE fixtures (
     home_score integer CHECK (home_score >= 0),
     away_score integer CHECK (away_score >= 0),
     result_source text NOT NULL CHECK (result_source IN ('', 'referee', 'admin')),
+    result_reason text NOT NULL,
     has_started boolean NOT NULL,
     revision integer NOT NULL,
     updated_at timestamptz NOT NULL,
