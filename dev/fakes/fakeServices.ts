@@ -1,4 +1,5 @@
 import { Emitter } from '@data/emitter';
+import { openPlatformSocket } from '@data/realtime/platformSocket';
 import type {
   KeyValueStorage,
   NetworkMonitor,
@@ -7,11 +8,19 @@ import type {
   Unsubscribe,
 } from '@data/services/services';
 
+import { FakeAlarmService } from './fakeAlarmService';
+import { openFakeDatabase } from './fakeDatabase';
+import { FakePushService } from './fakePushService';
+
 const TOKEN_KEY = 'dev:token';
+export const WIDGET_SNAPSHOT_KEY = 'dev:widgetSnapshot';
 
 export interface FakeServices extends Services {
   network: FakeNetworkMonitor;
   sharing: FakeSharing;
+  alarms: FakeAlarmService;
+  push: FakePushService;
+  isKeptAwake: boolean;
 }
 
 class FakeNetworkMonitor implements NetworkMonitor {
@@ -55,7 +64,23 @@ export function createFakeServices(apiUrl: string, storage: KeyValueStorage): Fa
       clearToken: () => storage.removeItem(TOKEN_KEY),
     },
     network: new FakeNetworkMonitor(),
-    clock: { getWallTimeMs: () => Date.now() },
+    clock: {
+      getWallTimeMs: () => Date.now(),
+      // Unlike performance.now(), this survives a page reload, as uptime survives a kill.
+      getMonotonicTime: () => ({ monotonicMs: Date.now(), bootId: 'fake-boot' }),
+    },
     sharing: new FakeSharing(),
+    alarms: new FakeAlarmService(),
+    push: new FakePushService(storage),
+    widget: {
+      writeSnapshot: json => storage.setItem(WIDGET_SNAPSHOT_KEY, json),
+      clearSnapshot: () => storage.removeItem(WIDGET_SNAPSHOT_KEY),
+    },
+    openDatabase: () => openFakeDatabase(storage),
+    openSocket: openPlatformSocket,
+    isKeptAwake: false,
+    setKeepAwake(isEnabled) {
+      this.isKeptAwake = isEnabled;
+    },
   };
 }

@@ -1,4 +1,17 @@
-import type { Fixture, Game, Grade, Session, SquadSummary, User, UserSquad } from '@apiTypes';
+import type {
+  Fixture,
+  Game,
+  Grade,
+  MatchDownload,
+  MatchEventType,
+  Session,
+  SquadSummary,
+  User,
+  UserSquad,
+} from '@apiTypes';
+import { createMatchEvent, type MatchAction } from '@domain/match/matchActions';
+import type { DeviceTime } from '@domain/match/matchClock';
+import type { LocalMatch } from '@domain/match/matchState';
 
 export const TEST_NOW_MS = Date.parse('2027-04-01T12:00:00+11:00');
 export const TEST_USER_ID = 'user-joan';
@@ -54,6 +67,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     roles: ['player'],
     membership: { id: 'membership-1', clubId: 'club-ash', clubName: 'Ash WFC', status: 'approved' },
     squads: [buildUserSquad()],
+    children: [],
     ...overrides,
   };
 }
@@ -70,4 +84,41 @@ export function buildGame(overrides: Partial<Game> = {}): Game {
 
 export function buildSession(user = buildUser()): Session {
   return { token: `token-of-${user.id}`, user, credentialsReset: false };
+}
+
+export function buildDownload(overrides: Partial<MatchDownload> = {}): MatchDownload {
+  return {
+    fixture: buildFixture(),
+    halfLengthMinutes: 20,
+    temporaryDismissalMinutes: 2,
+    homeRoster: [
+      { person: { kind: 'child', id: 'child-ruby', name: 'Ruby Doyle' }, selected: true },
+    ],
+    awayRoster: [],
+    events: [],
+    isClosed: false,
+    ...overrides,
+  };
+}
+
+/** Both clocks, `seconds` after TEST_NOW_MS, at which the uptime is 50,000 s. */
+export function buildDeviceTime(seconds: number): DeviceTime {
+  return {
+    wallTimeMs: TEST_NOW_MS + seconds * 1000,
+    monotonicMs: (50_000 + seconds) * 1000,
+    bootId: 'boot-1',
+  };
+}
+
+/** Applies each `[seconds, action]`. An event's ID is `event-<seconds>`. */
+export function buildMatch(...steps: [number, MatchAction | MatchEventType][]): LocalMatch {
+  const match = { ...buildDownload(), userId: TEST_USER_ID, events: [], refusalCode: null };
+  for (const [seconds, step] of steps) {
+    const action = typeof step === 'string' ? { type: step } : step;
+    const event = createMatchEvent(match, action, buildDeviceTime(seconds), `event-${seconds}`);
+    if (event) {
+      match.events.push(event);
+    }
+  }
+  return match;
 }

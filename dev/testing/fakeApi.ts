@@ -1,8 +1,24 @@
-import type { ErrorBody, Fixture, Game, Grade, LadderRow, Session, User } from '@apiTypes';
+import type {
+  ErrorBody,
+  Fixture,
+  Game,
+  Grade,
+  LadderRow,
+  MatchDownload,
+  Session,
+  User,
+} from '@apiTypes';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/native';
 
-import { buildFixture, buildGame, buildSession, buildUser, TEST_GRADE } from './builders';
+import {
+  buildDownload,
+  buildFixture,
+  buildGame,
+  buildSession,
+  buildUser,
+  TEST_GRADE,
+} from './builders';
 
 export const FAKE_API_URL = 'http://localhost';
 
@@ -20,6 +36,9 @@ export const fakeApi = setupServer(
   createHandler<LadderRow[]>('get', '/ladder', []),
   createHandler<User>('get', '/me', buildUser()),
   createHandler<Game[]>('get', '/me/games', [buildGame()]),
+  createHandler<Fixture[]>('get', '/referee/matches', [buildFixture()]),
+  createHandler<MatchDownload>('get', '/referee/matches/:id', buildDownload()),
+  createHandler<Fixture>('post', '/referee/events', buildFixture()),
   createHandler<Session>('post', '/auth/login', buildSession()),
   http.post(`${FAKE_API_URL}/auth/logout`, buildEmptyResponse),
 );

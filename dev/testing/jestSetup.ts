@@ -1,6 +1,7 @@
 import '@ui/shared/i18n/i18n';
 
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { fakeApi } from './fakeApi';
 
@@ -12,6 +13,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeAll(() => fakeApi.listen({ onUnhandledRequest: 'error' }));

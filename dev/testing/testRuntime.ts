@@ -1,24 +1,15 @@
 import { startBackgroundWork } from '@data/backgroundWork';
 import { loadRuntime, type Runtime } from '@data/runtime';
-import type { KeyValueStorage } from '@data/services/services';
 import { startSession } from '@data/session';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { createMemoryStorage } from '../fakes/memoryStorage';
 import { buildSession, buildUser, TEST_NOW_MS } from './builders';
 import { FAKE_API_URL, stubRead } from './fakeApi';
 
 const cleanups: (() => void)[] = [];
 
 afterEach(() => cleanups.splice(0).forEach(cleanUp => cleanUp()));
-
-export function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async key => void values.delete(key),
-  };
-}
 
 export function createTestServices(): FakeServices {
   const services = createFakeServices(FAKE_API_URL, createMemoryStorage());

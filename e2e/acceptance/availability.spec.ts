@@ -36,7 +36,7 @@ test('One-tap availability', async ({ launchDevice }) => {
 test('Locked availability', async ({ launchDevice }) => {
   const player = await launchDevice('player');
   await player.openTab('Fixtures');
-  await player.pressButton(/^Bayside Strollers v Redgum Ramblers/);
+  await player.pressButton(/^Bayside Strollers .+ Redgum Ramblers/);
 
   await player.getAnswer('Maybe').click({ force: true });
 

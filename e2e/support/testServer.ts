@@ -7,6 +7,8 @@ import { promisify } from 'node:util';
 
 import { expect, test } from '@playwright/test';
 
+import accounts from '../../dev/accounts.json';
+
 export const SERVER_BINARY = path.resolve('build/wfsquad-e2e');
 
 export function createDatabaseName() {
@@ -91,6 +93,14 @@ export class TestServer {
 
   async getJson(route: string) {
     return (await fetch(this.url + route)).json();
+  }
+
+  async logIn(role: keyof typeof accounts) {
+    const response = await fetch(`${this.url}/auth/login`, {
+      method: 'POST',
+      body: JSON.stringify(accounts[role]),
+    });
+    return response.json();
   }
 
   /** Returns the Over 60s fixture of a squad in a round. Round 8 is today's. */

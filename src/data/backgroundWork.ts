@@ -2,13 +2,16 @@ import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { AppState } from 'react-native';
 
 import { runInBackground } from './logging';
+import { watchAssignments } from './matchEventLog/matchDownload';
 import type { Runtime } from './runtime';
 import type { Unsubscribe } from './services/services';
 import { watchState } from './store/store';
 
 /** Starts the work that runs while the UI is mounted, and returns the function that stops it. */
 export function startBackgroundWork(runtime: Runtime): Unsubscribe {
-  const stopFunctions = [watchNetwork, watchAppState, watchSession].map(start => start(runtime));
+  const stopFunctions = [watchNetwork, watchAppState, watchSession, watchAssignments].map(start =>
+    start(runtime),
+  );
   return () => stopFunctions.forEach(stop => stop());
 }
 

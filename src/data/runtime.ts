@@ -1,9 +1,17 @@
 import type { Persistor } from 'redux-persist';
 
+import { MatchLog } from './matchEventLog/matchLog';
+import { uploadNextBatch } from './matchEventLog/matchUpload';
 import type { Services } from './services/services';
 import { restoreSession } from './session';
 import { type AppStore, loadStore } from './store/store';
-import { createAnswerQueue, type QueuedAnswer } from './sync/availabilityQueues';
+import {
+  createAnswerQueue,
+  createSelectionQueue,
+  type QueuedAnswer,
+  type QueuedSelection,
+} from './sync/availabilityQueues';
+import type { SyncSource } from './sync/syncScheduler';
 import { SyncScheduler } from './sync/syncScheduler';
 import type { WriteQueue } from './sync/writeQueue';
 
@@ -15,7 +23,10 @@ export interface Runtime {
   scheduler: SyncScheduler;
   queues: {
     answers: WriteQueue<QueuedAnswer>;
+    selections: WriteQueue<QueuedSelection>;
   };
+  matchLog: MatchLog;
+  matchUploads: SyncSource;
 }
 
 const runtimes = new WeakMap<Services, Promise<Runtime>>();
@@ -33,14 +44,22 @@ export function loadRuntime(services: Services): Promise<Runtime> {
 }
 
 async function createRuntime(services: Services): Promise<Runtime> {
-  const { store, persistor } = await loadStore(services);
+  const [{ store, persistor }, matchLog] = await Promise.all([
+    loadStore(services),
+    MatchLog.openLog(services),
+  ]);
   const dependencies = { services, store, persistor, scheduler: new SyncScheduler() };
   const runtime: Runtime = {
     ...dependencies,
     queues: {
       answers: createAnswerQueue(dependencies),
+      selections: createSelectionQueue(dependencies),
     },
+    matchLog,
+    matchUploads: { sendNext: () => uploadNextBatch(runtime) },
   };
+  runtime.scheduler.addSource(runtime.matchUploads);
+  matchLog.subscribe(() => runtime.scheduler.flushSource(runtime.matchUploads));
   await Promise.all([
     restoreSession(runtime),
     ...Object.values(runtime.queues).map(queue => queue.loadItems()),

@@ -1,4 +1,5 @@
 import type { Session } from '@apiTypes';
+import { hasUnsyncedEvents } from '@domain/match/matchState';
 
 import { accountApi } from './api/accountApi';
 import { privateApi } from './api/privateApi';
@@ -48,9 +49,10 @@ function revokeToken(store: AppStore, token: string | null): void {
   }
 }
 
-async function clearPrivateData({ store, persistor, queues }: Runtime): Promise<void> {
+async function clearPrivateData({ store, persistor, queues, matchLog }: Runtime): Promise<void> {
   store.dispatch(sessionCleared());
   store.dispatch(privateApi.util.resetApiState());
   await Promise.all(Object.values(queues).map(queue => queue.clearItems()));
+  await matchLog.deleteMatches(match => !hasUnsyncedEvents(match));
   await persistor.flush();
 }

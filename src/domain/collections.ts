@@ -20,3 +20,8 @@ export function groupItems<Key, Item>(
   }
   return [...groups.values()];
 }
+
+/** Removes `item` when `items` has it, and appends it otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}

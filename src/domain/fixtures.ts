@@ -1,9 +1,15 @@
-import type { Fixture, SquadSummary } from '@apiTypes';
+import type { Fixture, SquadSummary, Team } from '@apiTypes';
 
 import { HOUR_MS } from './time';
 
 export function compareKickOffs(a: { startsAt: string }, b: { startsAt: string }): number {
   return Date.parse(a.startsAt) - Date.parse(b.startsAt);
+}
+
+export const TEAMS: readonly Team[] = ['home', 'away'];
+
+export function getSquad(fixture: Fixture, team: Team): SquadSummary {
+  return team === 'home' ? fixture.homeSquad : fixture.awaySquad;
 }
 
 export function includesSquad(fixture: Fixture, squadId: string): boolean {
@@ -34,3 +40,6 @@ export const UPCOMING_AFTER_KICK_OFF_MS = 2 * HOUR_MS;
 export function isUpcoming({ startsAt }: { startsAt: string }, nowMs: number): boolean {
   return nowMs < Date.parse(startsAt) + UPCOMING_AFTER_KICK_OFF_MS;
 }
+
+/** How far from its scheduled kick-off a match can plausibly start. */
+export const KICK_OFF_TOLERANCE_MS = HOUR_MS;

@@ -51,6 +51,14 @@ export const accountApi = privateApi.injectEndpoints({
       query: () => ({ url: '/me/memberships', method: 'DELETE' }),
       invalidatesTags: ['Profile'],
     }),
+    requestDeletion: build.mutation<void, void>({
+      query: () => ({ url: '/me/deletion', method: 'POST' }),
+      invalidatesTags: ['Profile'],
+    }),
+    cancelDeletion: build.mutation<void, void>({
+      query: () => ({ url: '/me/deletion', method: 'DELETE' }),
+      invalidatesTags: ['Profile'],
+    }),
   }),
 });
 
@@ -64,4 +72,6 @@ export const {
   useSetPasswordMutation,
   useRequestMembershipMutation,
   useWithdrawMembershipMutation,
+  useRequestDeletionMutation,
+  useCancelDeletionMutation,
 } = accountApi;

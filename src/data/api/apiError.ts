@@ -41,3 +41,10 @@ export function toErrorBody({ status, data }: FetchBaseQueryError): ErrorBody {
   }
   return data;
 }
+
+/** A rejection handler for a request that a later sync repeats. */
+export function ignoreApiError(error: unknown): void {
+  if (!isErrorBody(error)) {
+    throw error;
+  }
+}

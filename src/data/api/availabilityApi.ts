@@ -1,4 +1,4 @@
-import type { Availability, AvailabilityRequest, Game, Squad } from '@apiTypes';
+import type { Availability, AvailabilityRequest, Game, SelectionRequest, Squad } from '@apiTypes';
 
 import { privateApi } from './privateApi';
 
@@ -21,6 +21,9 @@ export const availabilityApi = privateApi.injectEndpoints({
     }),
     setAvailability: build.mutation<Availability, AvailabilityRequest>({
       query: body => ({ url: '/availability', method: 'PUT', body }),
+    }),
+    setSelection: build.mutation<Availability, SelectionRequest>({
+      query: body => ({ url: '/selection', method: 'PUT', body }),
     }),
   }),
 });

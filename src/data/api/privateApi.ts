@@ -8,6 +8,6 @@ export const privateApi = createApi({
   ...CACHED_API_OPTIONS,
   reducerPath: 'privateApi',
   extractRehydrationInfo: extractPersistedCache,
-  tagTypes: ['Profile', 'Availability'],
+  tagTypes: ['Profile', 'Availability', 'Assignments'],
   endpoints: () => ({}),
 });

@@ -1,4 +1,4 @@
-import type { Club, Fixture, Grade, LadderRow } from '@apiTypes';
+import type { Club, ClubSquad, Fixture, Grade, LadderRow } from '@apiTypes';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
 import { CACHED_API_OPTIONS } from './baseQuery';
@@ -12,6 +12,9 @@ export const publicApi = createApi({
   tagTypes: ['Fixtures'],
   endpoints: build => ({
     listClubs: build.query<Club[], void>({ query: () => '/clubs' }),
+    listClubSquads: build.query<ClubSquad[], string>({
+      query: clubId => `/clubs/${clubId}/squads`,
+    }),
     listGrades: build.query<Grade[], void>({ query: () => '/grades' }),
     listFixtures: build.query<Fixture[], string>({
       query: gradeId => `/fixtures?gradeId=${gradeId}`,
@@ -30,6 +33,7 @@ export const publicApi = createApi({
 
 export const {
   useListClubsQuery,
+  useListClubSquadsQuery,
   useListGradesQuery,
   useListFixturesQuery,
   useGetFixtureQuery,

@@ -5,6 +5,7 @@ import type {
   Fixture,
   Game,
   Person,
+  SelectionRequest,
   SquadMember,
 } from '@apiTypes';
 import { getAvailabilityKey } from '@domain/availability';
@@ -18,6 +19,7 @@ import type { AppStore } from '../store/store';
 import { type QueueDependencies, WriteQueue } from './writeQueue';
 
 export type QueuedAnswer = Required<Omit<AvailabilityRequest, 'sentAt'>>;
+export type QueuedSelection = Required<SelectionRequest>;
 
 export function createAnswerQueue({
   services,
@@ -54,6 +56,38 @@ export function queueAnswer(
   queues.answers
     .enqueueItem({ ...toWriteTarget(fixture, person), answer, answeredAt })
     .catch(() => reportStorageFailure(store, 'answer', fixture));
+}
+
+export function createSelectionQueue({
+  services,
+  store,
+  scheduler,
+}: QueueDependencies): WriteQueue<QueuedSelection> {
+  return new WriteQueue<QueuedSelection>(
+    {
+      storageKey: 'queue:selections:v1',
+      getKey: item => getAvailabilityKey(item.fixtureId, item.personId),
+      sendItem: async item => {
+        const request = availabilityApi.endpoints.setSelection.initiate(item, { track: false });
+        cacheAvailability(store, await store.dispatch(request).unwrap());
+      },
+      handleRefusal: ({ fixtureStartsAt }, { code }) =>
+        reportRefusal(store, { kind: 'selection', errorCode: code, fixtureStartsAt }),
+    },
+    services.storage,
+    scheduler,
+  );
+}
+
+export function queueSelection(
+  { queues, store }: Runtime,
+  fixture: Fixture,
+  person: Person,
+  selection: Pick<QueuedSelection, 'squadId' | 'selected'>,
+): void {
+  queues.selections
+    .enqueueItem({ ...toWriteTarget(fixture, person), ...selection })
+    .catch(() => reportStorageFailure(store, 'selection', fixture));
 }
 
 function toWriteTarget(

@@ -1,4 +1,5 @@
 import { isErrorBody } from '../api/apiError';
+import { Emitter } from '../emitter';
 import { logFailure } from '../logging';
 import { computeRetryDelayMs } from './backoff';
 
@@ -18,7 +19,15 @@ interface FlushState {
 /** Flushes each source independently, and retries a failed one with backoff and no expiry. */
 export class SyncScheduler {
   private readonly states = new Map<SyncSource, FlushState>();
+  private readonly attempts = new Emitter();
   private isEnabled = false;
+
+  /** Calls a listener after every attempt. */
+  readonly subscribe = this.attempts.subscribe;
+
+  isFailing(source: SyncSource): boolean {
+    return (this.states.get(source)?.failureCount ?? 0) > 0;
+  }
 
   addSource(source: SyncSource): void {
     this.states.set(source, { isFlushing: false, isRequested: false, failureCount: 0 });
@@ -56,6 +65,7 @@ export class SyncScheduler {
       } catch (error) {
         this.scheduleRetry(source, state, error);
       }
+      this.attempts.emit();
     }
     state.isFlushing = false;
   }

@@ -3,6 +3,7 @@ import '@ui/shared/i18n/i18n';
 import { startBackgroundWork } from '@data/backgroundWork';
 import { loadRuntime, type Runtime } from '@data/runtime';
 import type { Services } from '@data/services/services';
+import { RefereeEffects } from '@ui/features/referee/components/RefereeEffects';
 import { RuntimeContext, useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { ThemeProvider } from '@ui/shared/theme/theme';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
@@ -26,6 +27,7 @@ export function App({ services }: AppProps): ReactNode {
           <ErrorBoundary>
             <RuntimeProvider services={services}>
               <ThemedNavigation />
+              <RefereeEffects />
             </RuntimeProvider>
           </ErrorBoundary>
         </KeyboardProvider>

@@ -25,7 +25,8 @@ export function AppNavigation(): ReactNode {
   useProfileQuery();
 
   useEffect(() => {
-    if (hasExpired && routeName !== undefined) {
+    // A 401 never interrupts an open match: Sign in opens when the referee leaves it.
+    if (hasExpired && routeName !== undefined && routeName !== 'Match') {
       dispatch(expiryHandled());
       navigation.dispatch(StackActions.popTo('Tabs'));
       navigation.navigate('SignIn', { hasExpired });

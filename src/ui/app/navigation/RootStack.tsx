@@ -3,8 +3,12 @@ import { EmailCodeScreen } from '@ui/features/auth/screens/EmailCodeScreen';
 import { JoinClubScreen } from '@ui/features/auth/screens/JoinClubScreen';
 import { SignInScreen } from '@ui/features/auth/screens/SignInScreen';
 import { FixtureDetailScreen } from '@ui/features/fixtures/screens/FixtureDetailScreen';
+import { AppearanceScreen } from '@ui/features/profile/screens/AppearanceScreen';
+import { ChildScreen } from '@ui/features/profile/screens/ChildScreen';
 import { EditProfileScreen } from '@ui/features/profile/screens/EditProfileScreen';
+import { PrivacyScreen } from '@ui/features/profile/screens/PrivacyScreen';
 import { SetPasswordScreen } from '@ui/features/profile/screens/SetPasswordScreen';
+import { MatchScreen } from '@ui/features/referee/screens/MatchScreen';
 import type { ReactNode } from 'react';
 
 import type { StackParamList } from './routes';
@@ -26,6 +30,10 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="JoinClub" component={JoinClubScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+      <Stack.Screen name="Child" component={ChildScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Match" component={MatchScreen} />
     </Stack.Navigator>
   );
 }

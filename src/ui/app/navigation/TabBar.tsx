@@ -16,6 +16,7 @@ const TAB_ICONS: Record<TabName, IconName> = {
   Fixtures: 'soccer-field',
   MyGames: 'calendar-check',
   Squad: 'account-group',
+  Referee: 'whistle',
   Me: 'account-circle',
 };
 

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { MyGamesScreen } from '@ui/features/availability/screens/MyGamesScreen';
 import { FixturesScreen } from '@ui/features/fixtures/screens/FixturesScreen';
 import { MeScreen } from '@ui/features/profile/screens/MeScreen';
+import { useAssignments } from '@ui/features/referee/hooks/useAssignments';
+import { RefereeHomeScreen } from '@ui/features/referee/screens/RefereeHomeScreen';
 import { SquadScreen } from '@ui/features/squad/screens/SquadScreen';
 import { useTheme } from '@ui/shared/theme/theme';
 import type { ReactNode } from 'react';
@@ -13,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { isWide } = useTheme();
+  const { isReferee } = useAssignments();
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
@@ -21,6 +24,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Fixtures" component={FixturesScreen} />
       <Tab.Screen name="MyGames" component={MyGamesScreen} />
       <Tab.Screen name="Squad" component={SquadScreen} />
+      {isReferee && <Tab.Screen name="Referee" component={RefereeHomeScreen} />}
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

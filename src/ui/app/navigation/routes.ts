@@ -8,6 +8,7 @@ export type TabParamList = {
   Fixtures: undefined;
   MyGames: undefined;
   Squad: undefined;
+  Referee: undefined;
   Me: undefined;
 };
 
@@ -24,6 +25,10 @@ export type StackParamList = {
   JoinClub: OnboardingParams;
   EditProfile: OnboardingParams;
   SetPassword: OnboardingParams;
+  Child: { childId: string } | undefined;
+  Appearance: undefined;
+  Privacy: undefined;
+  Match: { fixtureId: string };
 };
 
 export type ScreenPropsOf<Name extends keyof StackParamList> = NativeStackScreenProps<

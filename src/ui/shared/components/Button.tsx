@@ -33,6 +33,8 @@ interface ButtonProps extends ButtonAction {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   isLarge?: boolean;
+  /** Limits the text scale, for a button in a footer that does not scroll. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -44,6 +46,7 @@ export function Button({
   icon,
   accessibilityLabel = label,
   isLarge,
+  isCompact,
   isBusy,
   isDisabled,
   style,
@@ -51,6 +54,7 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const { background, foreground } = VARIANTS[variant];
+  const labelVariant = isCompact ? 'compactLabel' : 'label';
   return (
     <Touchable
       role="button"
@@ -69,7 +73,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={foreground} size={22} />}
-      <AppText variant={isLarge ? 'heading' : 'label'} color={foreground} align="center">
+      <AppText variant={isLarge ? 'largeLabel' : labelVariant} color={foreground} align="center">
         {label}
       </AppText>
     </Touchable>

@@ -11,6 +11,8 @@ interface DatedSummaryProps extends PropsWithChildren {
   timestamp: string;
   title: string;
   subtitle: string;
+  /** Badges that follow the title. */
+  accessory?: ReactNode;
 }
 
 /** A calendar tile beside a title. With large text, the date is a line above the title. */
@@ -18,6 +20,7 @@ export function DatedSummary({
   timestamp,
   title,
   subtitle,
+  accessory,
   children,
 }: DatedSummaryProps): ReactNode {
   const { isLargeText } = useTheme();
@@ -36,7 +39,12 @@ export function DatedSummary({
             {formatTimestamp(timestamp, 'shortDate')}
           </AppText>
         )}
-        <AppText variant="label">{title}</AppText>
+        <Row wrap gap="xs" style={styles.titleRow}>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+          {accessory}
+        </Row>
         <AppText variant="caption">{subtitle}</AppText>
         {children}
       </Column>
@@ -45,6 +53,8 @@ export function DatedSummary({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  titleRow: { alignSelf: 'stretch' },
+  title: { flexGrow: 1 },
   tile: {
     alignSelf: 'flex-start',
     alignItems: 'center',

@@ -64,24 +64,32 @@ export function ListRow({
   );
 }
 
-export function RadioRow({
-  isSelected,
-  onSelect,
-  ...content
-}: RowContentProps & { isSelected: boolean; onSelect: () => void }): ReactNode {
-  const mark = isSelected ? (
-    <Icon name="check-circle" color="primary" size={28} />
-  ) : (
-    <Icon name="circle-outline" color="outline" size={28} />
-  );
+const CHOICE_ICONS = {
+  radio: { on: 'check-circle', off: 'circle-outline' },
+  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
+} as const;
+
+interface ChoiceRowProps extends RowContentProps {
+  role: keyof typeof CHOICE_ICONS;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function ChoiceRow({ role, isSelected, onSelect, ...content }: ChoiceRowProps): ReactNode {
+  const { on, off } = CHOICE_ICONS[role];
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={getRowLabel(content)}
       aria-checked={isSelected}
       onPress={() => onSelect()}
     >
-      <RowContent {...content} trailing={mark} />
+      <RowContent
+        {...content}
+        trailing={
+          <Icon name={isSelected ? on : off} color={isSelected ? 'primary' : 'outline'} size={28} />
+        }
+      />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { ListGroup, useCardStyles } from './Card';
 import { Icon } from './Icon';
-import { RadioRow } from './ListRow';
+import { ChoiceRow } from './ListRow';
 import type { Option } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
@@ -28,7 +28,8 @@ export function OptionList<Value extends string>({
     <View role="radiogroup" aria-label={title}>
       <ListGroup>
         {options.map(option => (
-          <RadioRow
+          <ChoiceRow
+            role="radio"
             key={option.value}
             title={option.label}
             subtitle={option.description}

@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../theme/theme';
 import { createStylesHook } from '../theme/theme';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -12,10 +13,13 @@ import { IconButton } from './IconButton';
 import { layoutStyles, Row } from './Stack';
 
 const SLIDE_DISTANCE = 48;
+const MIN_PINNED_HEADER_WINDOW_HEIGHT = 720;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Stays in view while the content scrolls, if the window is tall enough. */
+  header?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
 }
@@ -24,10 +28,13 @@ interface SheetProps extends PropsWithChildren {
  * A bottom sheet, open while it is mounted. iOS cannot present one Modal while it dismisses
  * another, so a flow of several steps changes the content of one Sheet.
  */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, header, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { textScale } = useTheme();
+  const isHeaderPinned =
+    useWindowDimensions().height >= MIN_PINNED_HEADER_WINDOW_HEIGHT * textScale;
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
@@ -65,7 +72,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
+          {header && isHeaderPinned && (
+            <View style={[styles.content, styles.pinnedHeader]}>{header}</View>
+          )}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {!isHeaderPinned && header}
             {children}
           </ScrollView>
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
@@ -85,5 +96,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
   content: { paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  pinnedHeader: { paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.lg },
 }));

@@ -42,23 +42,29 @@ export function repeatElement(count: number, element: ReactElement): ReactElemen
   ));
 }
 
+export function RowsSkeleton(): ReactNode {
+  return (
+    <ListGroup>
+      {repeatElement(
+        7,
+        <Row gap="md" style={styles.row}>
+          <SkeletonBlock height={36} width={36} radius={RADIUS.pill} />
+          <Column fill gap="sm">
+            <SkeletonBlock height={14} width="60%" />
+            <SkeletonBlock height={12} width="30%" />
+          </Column>
+        </Row>,
+      )}
+    </ListGroup>
+  );
+}
+
 /** The loading state of a ListGroup, below a summary card of `headerHeight` if there is one. */
 export function ListSkeleton({ headerHeight }: { headerHeight?: number }): ReactNode {
   return (
     <Skeleton>
       {headerHeight !== undefined && <SkeletonBlock height={headerHeight} radius={RADIUS.card} />}
-      <ListGroup>
-        {repeatElement(
-          7,
-          <Row gap="md" style={styles.row}>
-            <SkeletonBlock height={36} width={36} radius={RADIUS.pill} />
-            <Column fill gap="sm">
-              <SkeletonBlock height={14} width="60%" />
-              <SkeletonBlock height={12} width="30%" />
-            </Column>
-          </Row>,
-        )}
-      </ListGroup>
+      <RowsSkeleton />
     </Skeleton>
   );
 }

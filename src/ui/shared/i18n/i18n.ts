@@ -7,10 +7,23 @@ import { common } from './en/common';
 import { errors } from './en/errors';
 import { fields } from './en/fields';
 import { fixtures } from './en/fixtures';
+import { privacy } from './en/privacy';
 import { profile } from './en/profile';
+import { referee } from './en/referee';
 import { squad } from './en/squad';
 
-const translation = { auth, availability, common, errors, fields, fixtures, profile, squad };
+const translation = {
+  auth,
+  availability,
+  common,
+  errors,
+  fields,
+  fixtures,
+  privacy,
+  profile,
+  referee,
+  squad,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -43,6 +43,8 @@ const TYPE_STYLES = {
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 24 },
   label: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
   squadName: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
+  compactLabel: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 21, maxScale: 1.3 },
+  largeLabel: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, maxScale: 1.3 },
   labelSmall: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },
   overline: {
@@ -60,6 +62,7 @@ const TYPE_STYLES = {
   score: { ...figure, fontSize: 28, lineHeight: 32, maxScale: 1.6 },
   display: { ...figure, fontSize: 38, lineHeight: 44, maxScale: 1.4 },
   scoreLarge: { ...figure, fontSize: 64, lineHeight: 72, maxScale: 1 },
+  clockCompact: { ...figure, fontSize: 84, lineHeight: 88, maxScale: 1 },
   clock: { ...figure, fontSize: 124, lineHeight: 132, maxScale: 1 },
 } satisfies Record<string, TypeStyle>;
 

@@ -1,4 +1,3 @@
-import { selectIsOnline } from '@data/store/selectors';
 import { queueAnswer } from '@data/sync/availabilityQueues';
 import { isAvailabilityOpen } from '@domain/availability';
 import { getFirstName } from '@domain/text';
@@ -7,12 +6,13 @@ import { AppText } from '@ui/shared/components/AppText';
 import { IconLabel } from '@ui/shared/components/IconLabel';
 import { Column, Row } from '@ui/shared/components/Stack';
 import { useNow } from '@ui/shared/hooks/useNow';
-import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { useRuntime } from '@ui/shared/hooks/useRuntime';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MyGame } from '../hooks/useMyGames';
 import { AnswerButtons } from './AnswerButtons';
+import { DelayedSyncStatus, SyncStatus } from './SyncStatus';
 
 interface GameAnswerProps {
   game: MyGame;
@@ -25,7 +25,6 @@ interface GameAnswerProps {
 export function GameAnswer({ game, hasQuestion, isOnHero }: GameAnswerProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const isOnline = useAppSelector(selectIsOnline);
   const { fixture, person } = game;
   const isOpen = isAvailabilityOpen(fixture, useNow());
   const question =
@@ -33,13 +32,6 @@ export function GameAnswer({ game, hasQuestion, isOnHero }: GameAnswerProps): Re
       ? t('availability.childQuestion', { name: getFirstName(person.name) })
       : t('availability.question');
   const statusColor = isOnHero ? 'onHeroSecondary' : 'textSecondary';
-  const syncStatus = game.isQueued && (
-    <IconLabel
-      icon={isOnline ? 'sync' : 'clock-outline'}
-      color={statusColor}
-      label={t(isOnline ? 'availability.syncing' : 'availability.waiting')}
-    />
-  );
   const showsQuestion = isOpen && hasQuestion;
   return (
     <Column gap="sm">
@@ -48,7 +40,7 @@ export function GameAnswer({ game, hasQuestion, isOnHero }: GameAnswerProps): Re
           <AppText variant="label" color={isOnHero ? 'onHero' : 'text'}>
             {question}
           </AppText>
-          {syncStatus}
+          {game.isQueued && <SyncStatus color={statusColor} />}
         </Row>
       )}
       {!isOpen && <IconLabel icon="lock" color={statusColor} label={t('availability.closed')} />}
@@ -59,19 +51,7 @@ export function GameAnswer({ game, hasQuestion, isOnHero }: GameAnswerProps): Re
         isOnHero={isOnHero}
         onAnswer={answer => queueAnswer(runtime, fixture, person, answer)}
       />
-      {!showsQuestion && syncStatus && <AfterDelay>{syncStatus}</AfterDelay>}
+      {!showsQuestion && game.isQueued && <DelayedSyncStatus />}
     </Column>
   );
-}
-
-const SYNC_STATUS_DELAY_MS = 700;
-
-/** Keeps a quick sync from moving the cards below it. */
-function AfterDelay({ children }: PropsWithChildren): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SYNC_STATUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isVisible && children;
 }

@@ -1,9 +1,10 @@
 import type { Game } from '@apiTypes';
 import { getFirstName } from '@domain/text';
+import { describeFixture } from '@ui/features/fixtures/fixtureText';
 import { Badge } from '@ui/shared/components/Badge';
 import { useUser } from '@ui/shared/hooks/useProfile';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface GameBadgesProps {
   game: Game;
@@ -12,7 +13,6 @@ interface GameBadgesProps {
 
 /** Whose game it is, and whether they are picked. */
 export function GameBadges({ game: { person, selected }, isOnHero }: GameBadgesProps): ReactNode {
-  const { t } = useTranslation();
   const isParent = useUser()?.roles.includes('parent');
   const tone = isOnHero ? 'onHero' : 'positive';
   return (
@@ -26,4 +26,15 @@ export function GameBadges({ game: { person, selected }, isOnHero }: GameBadgesP
       {selected && <Badge tone={tone} icon="star" label={t('availability.picked')} />}
     </>
   );
+}
+
+/** The fixture and its badges as one sentence, for screen readers. */
+export function describeGame({ fixture, person, selected }: Game): string {
+  return [
+    describeFixture(fixture),
+    person.kind === 'child' && person.name,
+    selected && t('availability.picked'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

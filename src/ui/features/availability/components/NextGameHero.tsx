@@ -1,11 +1,7 @@
 import { getSides } from '@domain/fixtures';
 import { countDaysUntil, formatTimestamp } from '@domain/time';
 import { useAppNavigation } from '@ui/app/navigation/routes';
-import {
-  describeFixture,
-  describeOpponent,
-  describeVenue,
-} from '@ui/features/fixtures/fixtureText';
+import { describeOpponent, describeVenue } from '@ui/features/fixtures/fixtureText';
 import { AppText } from '@ui/shared/components/AppText';
 import { Crest } from '@ui/shared/components/Crest';
 import { Hero } from '@ui/shared/components/Hero';
@@ -18,6 +14,7 @@ import { StyleSheet } from 'react-native';
 
 import type { MyGame } from '../hooks/useMyGames';
 import { GameAnswer } from './GameAnswer';
+import { describeGame } from './GameBadges';
 import { GameBadges } from './GameBadges';
 
 function describeCountdown(dayCount: number): string {
@@ -42,7 +39,7 @@ export function NextGameHero({ game, nowMs }: { game: MyGame; nowMs: number }): 
       </Row>
       <Touchable
         role="button"
-        aria-label={describeFixture(fixture)}
+        aria-label={describeGame(game)}
         onPress={() => navigation.push('FixtureDetail', { fixtureId: fixture.id })}
       >
         <AppText variant="display" color="onHero">

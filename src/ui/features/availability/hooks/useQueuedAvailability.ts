@@ -13,13 +13,20 @@ type Overlay = <Entry extends Game | SquadMember>(
 export function useQueuedAvailability(): Overlay {
   const { queues } = useRuntime();
   const answers = useQueueItems(queues.answers);
+  const selections = useQueueItems(queues.selections);
   return useCallback(
     (entry, fixtureId) => {
       const isForEntry = (item: { fixtureId: string; personId: string }): boolean =>
         item.fixtureId === fixtureId && item.personId === entry.person.id;
       const answer = answers.find(isForEntry)?.answer;
-      return { ...entry, answer: answer ?? entry.answer, isQueued: answer !== undefined };
+      const selected = selections.find(isForEntry)?.selected;
+      return {
+        ...entry,
+        answer: answer ?? entry.answer,
+        selected: selected ?? entry.selected,
+        isQueued: answer !== undefined || selected !== undefined,
+      };
     },
-    [answers],
+    [answers, selections],
   );
 }

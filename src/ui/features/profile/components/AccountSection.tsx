@@ -1,6 +1,8 @@
 import type { User } from '@apiTypes';
 import { endSession } from '@data/session';
+import { hasUnsyncedEvents } from '@domain/match/matchState';
 import { useAppNavigation } from '@ui/app/navigation/routes';
+import { useLocalMatches } from '@ui/features/referee/hooks/useLocalMatches';
 import { ListGroup } from '@ui/shared/components/Card';
 import { ConfirmSheet } from '@ui/shared/components/ConfirmSheet';
 import { ListRow } from '@ui/shared/components/ListRow';
@@ -9,6 +11,8 @@ import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { DeletionRow } from './DeletionRow';
 
 export function AccountSection({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +33,7 @@ export function AccountSection({ user }: { user: User }): ReactNode {
           trailing={null}
           onPress={signOut.open}
         />
+        <DeletionRow user={user} />
       </ListGroup>
       {signOut.isOpen && <SignOutSheet onClose={signOut.close} />}
     </>
@@ -42,7 +47,11 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
     (count, queue) => count + queue.getItems().length,
     0,
   );
-  const warnings = [unsentCount > 0 && t('profile.signOut.unsent', { count: unsentCount })];
+  const hasUnsyncedMatch = useLocalMatches().some(hasUnsyncedEvents);
+  const warnings = [
+    hasUnsyncedMatch && t('profile.signOut.unsyncedMatch'),
+    unsentCount > 0 && t('profile.signOut.unsent', { count: unsentCount }),
+  ];
   return (
     <ConfirmSheet
       title={t('profile.signOut.title')}

@@ -16,7 +16,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
   const { isLargeText } = useTheme();
   const clubNames = user.membership?.status === 'approved' ? [user.membership.clubName] : [];
   const roles = user.roles
-    .filter(role => role !== 'player')
+    .filter(role => role === 'convenor' || role === 'referee')
     .map(role => t(`profile.roles.${role}`));
   return (
     <Card>

@@ -11,8 +11,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '../components/AccountSection';
+import { ChildrenSection } from '../components/ChildrenSection';
 import { ClubSection } from '../components/ClubSection';
 import { GuestCard, ProfileCard } from '../components/ProfileCard';
+import { SettingsSection } from '../components/SettingsSection';
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +30,8 @@ export function MeScreen(): ReactNode {
             <ScrollBody queries={[profileQuery]}>
               <ProfileCard user={user} />
               <ClubSection user={user} />
+              <ChildrenSection user={user} />
+              <SettingsSection />
               <AccountSection user={user} />
             </ScrollBody>
           )}
@@ -35,6 +39,7 @@ export function MeScreen(): ReactNode {
       ) : (
         <ScrollBody>
           <GuestCard />
+          <SettingsSection />
         </ScrollBody>
       )}
     </TabScreen>

@@ -1,5 +1,4 @@
-import type { SquadMember } from '@apiTypes';
-import { ANSWERS, countReplies, type Reply } from '@domain/availability';
+import { ANSWERS, type Reply } from '@domain/availability';
 import { AppText } from '@ui/shared/components/AppText';
 import type { IconName } from '@ui/shared/components/Icon';
 import { IconLabel } from '@ui/shared/components/IconLabel';
@@ -26,11 +25,10 @@ export function ReplyLabel({ reply }: { reply: Reply }): ReactNode {
   return <IconLabel icon={icon} color={text} label={t(`availability.reply.${reply}`)} />;
 }
 
-export function ReplyCounts({ members }: { members: SquadMember[] }): ReactNode {
+export function ReplyCounts({ counts }: { counts: Record<Reply, number> }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const counts = countReplies(members);
   return (
     <Column gap="sm">
       <Row gap="xs" aria-hidden>

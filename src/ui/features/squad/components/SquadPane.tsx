@@ -1,56 +1,58 @@
 import type { UserSquad } from '@apiTypes';
 import { useGetSquadQuery } from '@data/api/availabilityApi';
-import { formatTimestamp } from '@domain/time';
-import { useQueuedAvailability } from '@ui/features/availability/hooks/useQueuedAvailability';
-import { describeOpponent } from '@ui/features/fixtures/fixtureText';
-import { AppText } from '@ui/shared/components/AppText';
-import { Avatar } from '@ui/shared/components/Avatar';
-import { Card, ListGroup } from '@ui/shared/components/Card';
-import { ListRow } from '@ui/shared/components/ListRow';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { Card } from '@ui/shared/components/Card';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { SectionHeading } from '@ui/shared/components/SectionHeading';
-import { ListSkeleton } from '@ui/shared/components/Skeleton';
+import { ListSkeleton, RowsSkeleton } from '@ui/shared/components/Skeleton';
 import { Column } from '@ui/shared/components/Stack';
-import { QueryContent } from '@ui/shared/query/QueryContent';
+import { QueryContent, QueryFallback } from '@ui/shared/query/QueryContent';
 import { useRefetchOnReturn } from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
-import { ReplyCounts, ReplyLabel } from './ReplyCounts';
+import { ConvenorSummary } from './ConvenorSummary';
+import { GamePicker } from './GamePicker';
+import { MemberList } from './MemberList';
 
-export function SquadPane({ userSquad }: { userSquad: UserSquad }): ReactNode {
-  const { t } = useTranslation();
-  const squadQuery = useGetSquadQuery({ squadId: userSquad.id });
-  const applyQueued = useQueuedAvailability();
-  useRefetchOnReturn([squadQuery]);
+/** A squad's members with their answers for one game, below `children`. */
+export function SquadPane({
+  userSquad,
+  children,
+}: PropsWithChildren<{ userSquad: UserSquad }>): ReactNode {
+  const [fixtureId, setFixtureId] = useState<string>();
+  const nextGameQuery = useGetSquadQuery({ squadId: userSquad.id });
+  const laterFixture = nextGameQuery.currentData?.upcomingFixtures
+    .slice(1)
+    .find(({ id }) => id === fixtureId);
+  const laterGameQuery = useGetSquadQuery(
+    laterFixture ? { squadId: userSquad.id, fixtureId } : skipToken,
+  );
+  const queries = [nextGameQuery, laterGameQuery];
+  useRefetchOnReturn(queries);
   return (
     <Column fill>
-      <StatusBanner queries={[squadQuery]} />
-      <QueryContent query={squadQuery} skeleton={<ListSkeleton headerHeight={200} />}>
-        {({ id, fixture, members: storedMembers }) => {
-          const members = storedMembers.map(member => applyQueued(member, fixture?.id));
+      <StatusBanner queries={queries} />
+      <QueryContent query={nextGameQuery} skeleton={<ListSkeleton headerHeight={200} />}>
+        {nextGameSquad => {
+          const squad = laterFixture ? laterGameQuery.currentData : nextGameSquad;
           return (
-            <ScrollBody queries={[squadQuery]}>
+            <ScrollBody queries={queries}>
+              {children}
               <Card>
-                <AppText variant="label">
-                  {fixture
-                    ? `${describeOpponent(fixture, id)}, ${formatTimestamp(fixture.startsAt, 'dateAndTime')}`
-                    : t('availability.emptyTitle')}
-                </AppText>
-                {fixture && userSquad.isConvenor && <ReplyCounts members={members} />}
+                <GamePicker
+                  squad={nextGameSquad}
+                  fixture={laterFixture ?? nextGameSquad.fixture}
+                  onChange={setFixtureId}
+                />
+                {userSquad.isConvenor && squad?.fixture && (
+                  <ConvenorSummary squad={squad} fixture={squad.fixture} />
+                )}
               </Card>
-              <SectionHeading title={t('squad.memberCount', { count: members.length })} />
-              <ListGroup>
-                {members.map(member => (
-                  <ListRow
-                    key={member.person.id}
-                    leading={<Avatar name={member.person.name} />}
-                    title={member.person.name}
-                    subtitle={fixture && <ReplyLabel reply={member.answer ?? 'noReply'} />}
-                  />
-                ))}
-              </ListGroup>
+              {squad ? (
+                <MemberList squad={squad} isConvenor={userSquad.isConvenor} />
+              ) : (
+                <QueryFallback query={laterGameQuery} skeleton={<RowsSkeleton />} />
+              )}
             </ScrollBody>
           );
         }}

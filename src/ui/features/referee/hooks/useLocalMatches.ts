@@ -1,0 +1,11 @@
+import type { LocalMatch } from '@domain/match/matchState';
+import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
+import { useMemo, useSyncExternalStore } from 'react';
+
+/** The user's downloaded matches. They stay available after a 401, so that an open match continues. */
+export function useLocalMatches(): LocalMatch[] {
+  const { matchLog } = useRuntime();
+  const userId = useAppSelector(state => state.session.userId);
+  const matches = useSyncExternalStore(matchLog.subscribe, matchLog.getMatches);
+  return useMemo(() => matches.filter(match => match.userId === userId), [matches, userId]);
+}

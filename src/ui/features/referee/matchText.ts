@@ -1,0 +1,86 @@
+import type { Fixture, RosterPlayer, Team } from '@apiTypes';
+import { formatScore, getSquad } from '@domain/fixtures';
+import type { MatchAction } from '@domain/match/matchActions';
+import { formatClock, formatMinute } from '@domain/match/matchClock';
+import {
+  computeMatchState,
+  getMatchStatus,
+  type LocalMatch,
+  type LoggedEvent,
+  type MatchDetails,
+  type MatchState,
+} from '@domain/match/matchState';
+import { SECOND_MS } from '@domain/time';
+import { describeFixture } from '@ui/features/fixtures/fixtureText';
+import { t } from 'i18next';
+
+/** Returns the fixture with the status and score of the local log. */
+export function toLoggedFixture({ fixture, events }: LocalMatch): Fixture {
+  const state = computeMatchState(events);
+  if (events.length === 0) {
+    return fixture;
+  }
+  const score = state.phase === 'notStarted' ? undefined : state.score;
+  return {
+    ...fixture,
+    status: getMatchStatus(state),
+    homeScore: score?.home ?? null,
+    awayScore: score?.away ?? null,
+  };
+}
+
+export function getRoster(match: MatchDetails, team: Team): RosterPlayer[] {
+  return team === 'home' ? match.homeRoster : match.awayRoster;
+}
+
+export function describePlayer(match: MatchDetails, { player, playerLabel }: MatchAction): string {
+  const listed = [...match.homeRoster, ...match.awayRoster].find(
+    ({ person }) => person.id === player?.id,
+  );
+  return listed?.person.name ?? playerLabel ?? t('referee.formerMember');
+}
+
+export function describeEvent(
+  match: MatchDetails,
+  state: MatchState,
+  event: LoggedEvent,
+): { title: string; subtitle: string } {
+  const subtitle = event.team
+    ? `${formatMinute(event.clockSeconds)} ${getSquad(match.fixture, event.team).name}`
+    : formatClock(event.clockSeconds * SECOND_MS);
+  if (event.cardColour) {
+    return {
+      title: `${t(`fixtures.cards.${event.cardColour}`)} · ${describePlayer(match, event)}`,
+      subtitle,
+    };
+  }
+  if (event.type === 'goal') {
+    const { score } = computeMatchState(
+      state.standingEvents.filter(({ sequence }) => sequence <= event.sequence),
+    );
+    return {
+      title: `${t('referee.events.goal')} · ${formatScore(score.home, score.away)}`,
+      subtitle,
+    };
+  }
+  return {
+    title: t(
+      `referee.events.${event.sequence === state.secondHalf?.startSequence ? 'secondHalf' : event.type}`,
+    ),
+    subtitle,
+  };
+}
+
+/** Returns the log as text that can leave the app: a child is "Junior player". */
+export function describePublicLog(match: LocalMatch): string {
+  const state = computeMatchState(match.events);
+  const lines = state.standingEvents.map(event => {
+    const publicEvent =
+      event.player?.kind === 'child'
+        ? { ...event, player: undefined, playerLabel: t('referee.juniorPlayer') }
+        : event;
+    const { title, subtitle } = describeEvent(match, state, publicEvent);
+    return `${subtitle}: ${title}`;
+  });
+  return [describeFixture(toLoggedFixture(match)), ...lines].join('\n');
+}
