@@ -6,6 +6,11 @@ info:
     Timestamps carry the association's UTC offset at that instant. A request body holds at most
     256 KB. Any operation can refuse with `invalid_request`, `body_too_large`, `not_found` or
     `internal_error`, and one that needs a session with `unauthenticated`.
+
+
+    `GET /ws` opens the WebSocket, with the subprotocols `wfsquad.v1` and `bearer.<token>`. A frame
+    is `{type, payload}` of at most 16 KB. `ClientFrames` and `ServerFrames` give the payload of
+    each type. The server closes a socket that sends nothing for 75 seconds.
 security:
   - sessionToken: []
 paths:
@@ -429,6 +434,150 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Fixture' }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: Get the 50 messages before a position, or the latest 50
+      description: >-
+        Refusals: `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: before, in: query, required: false, schema: { type: integer, format: int64 } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}/message-changes:
+    get:
+      operationId: listMessageChanges
+      summary: Get up to 200 messages that were posted or changed after a sequence
+      description: >-
+        Refusals: `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - { name: after, in: query, required: true, schema: { type: integer, format: int64 } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}/thread-members:
+    get:
+      operationId: listThreadMembers
+      summary: List the adults in a squad's thread
+      description: >-
+        Refusals: `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/ThreadMember' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}/read-marker:
+    put:
+      operationId: advanceReadMarker
+      summary: Mark messages up to a position as read
+      description: >-
+        Refusals: `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReadMarker' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /messages/{id}:
+    delete:
+      operationId: removeMessage
+      summary: Erase a message's text, as convenor
+      description: >-
+        Refusals: `membership_not_approved`, `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      summary: Attach a push token to this session, detaching it from any other
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushRegistration' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/notification-settings:
+    put:
+      operationId: setNotificationSettings
+      summary: Replace the notification settings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationSettings' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /me/snapshot:
+    get:
+      operationId: getSnapshot
+      summary: Get the widget's games and refereed matches
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Snapshot' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}/reminders:
+    post:
+      operationId: remindSquad
+      summary: Remind the members who have not answered, as convenor
+      description: >-
+        Refusals: `reminder_too_soon`, `availability_locked`, `membership_not_approved`,
+        `forbidden`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReminderRequest' }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /squads/{id}/calendar.ics:
+    get:
+      operationId: getSquadCalendar
+      summary: Get a squad's fixtures as an iCalendar feed
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            text/calendar; charset=utf-8:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -600,7 +749,8 @@ components:
       enum: [player, parent, convenor, referee]
     User:
       type: object
-      required: [id, email, name, emailVerified, hasPassword, roles, squads, children]
+      required:
+        [id, email, name, emailVerified, hasPassword, roles, squads, children, notificationSettings]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
@@ -616,6 +766,7 @@ components:
           description: The user's squads and their children's, newest season first.
         children: { type: array, items: { $ref: '#/components/schemas/Child' } }
         deletionRequestedAt: { type: string, format: date-time }
+        notificationSettings: { $ref: '#/components/schemas/NotificationSettings' }
     UserSquad:
       type: object
       required: [id, name, crestIndex, gradeId, gradeName, season, isMember, isConvenor]
@@ -743,6 +894,10 @@ components:
           description: The game that the answers are for. Absent when none is scheduled.
         upcomingFixtures: { type: array, items: { $ref: '#/components/schemas/Fixture' } }
         members: { type: array, items: { $ref: '#/components/schemas/SquadMember' } }
+        lastReminderAt:
+          type: string
+          format: date-time
+          description: When a convenor last sent a reminder for `fixture`.
     SquadMember:
       type: object
       required: [person, isConvenor, selected]
@@ -922,3 +1077,159 @@ components:
         clockSeconds: { type: integer }
         cardColour: { $ref: '#/components/schemas/CardColour' }
         playerLabel: { type: string }
+    Message:
+      type: object
+      required: [id, squadId, clientId, position, sequence, authorName, text, deleted, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        squadId: { type: string, format: uuid }
+        clientId: { type: string }
+        position:
+          type: integer
+          format: int64
+          description: The thread's sequence when the message was posted, which orders it.
+        sequence:
+          type: integer
+          format: int64
+          description: The thread's sequence when the message last changed.
+        authorUserId: { type: string, format: uuid }
+        authorName: { type: string }
+        text: { type: string }
+        deleted: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    MessagePage:
+      type: object
+      required: [messages, hasMore, sequence, readPosition]
+      properties:
+        messages: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        hasMore: { type: boolean }
+        sequence:
+          type: integer
+          format: int64
+          description: The `after` value of the next request for changes.
+        readPosition: { type: integer, format: int64 }
+    ThreadMember:
+      type: object
+      required: [id, name, isConvenor]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        isConvenor: { type: boolean }
+    ReadMarker:
+      type: object
+      required: [position]
+      properties:
+        position:
+          type: integer
+          format: int64
+          x-oapi-codegen-extra-tags: { binding: 'min=0' }
+    PushRegistration:
+      type: object
+      required: [token]
+      properties:
+        token:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required,max=512,printascii' }
+    NotificationSettings:
+      type: object
+      required: [remindersEnabled, mutedSquadIds]
+      properties:
+        remindersEnabled: { type: boolean }
+        mutedSquadIds:
+          type: array
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { binding: 'required,max=200' }
+    Empty:
+      type: object
+    SquadRef:
+      type: object
+      required: [squadId]
+      properties:
+        squadId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }
+    MessageDraft:
+      type: object
+      required: [clientId, text]
+      properties:
+        squadId:
+          type: string
+          format: uuid
+          description: Defaults to the squad that was joined last.
+        clientId:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required,max=100,printascii' }
+        text:
+          type: string
+          description: 1 to 1,000 code points after trimming.
+    MessageAck:
+      type: object
+      required: [clientId, message]
+      properties:
+        clientId: { type: string }
+        message: { $ref: '#/components/schemas/Message' }
+    FrameError:
+      type: object
+      description: Has the `clientId` of a refused post, or the `squadId` of a refused join.
+      required: [code, message]
+      properties:
+        code: { type: string }
+        message: { type: string }
+        clientId: { type: string }
+        squadId: { type: string, format: uuid }
+    Push:
+      type: object
+      required: [id, title, body, link]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        body: { type: string }
+        link:
+          type: string
+          description: The deep link that a tap opens.
+    ClientFrames:
+      type: object
+      properties:
+        join: { $ref: '#/components/schemas/SquadRef' }
+        'message:send': { $ref: '#/components/schemas/MessageDraft' }
+        ping: { $ref: '#/components/schemas/Empty' }
+    ServerFrames:
+      type: object
+      description: After `joined` or `resync`, a client fetches the changes that it missed.
+      properties:
+        joined: { $ref: '#/components/schemas/SquadRef' }
+        resync: { $ref: '#/components/schemas/SquadRef' }
+        'message:ack': { $ref: '#/components/schemas/MessageAck' }
+        'message:new': { $ref: '#/components/schemas/Message' }
+        'message:deleted': { $ref: '#/components/schemas/Message' }
+        push: { $ref: '#/components/schemas/Push' }
+        error: { $ref: '#/components/schemas/FrameError' }
+        pong: { $ref: '#/components/schemas/Empty' }
+    SnapshotEntry:
+      type: object
+      required: [fixtureId, startsAt, venue, opponent]
+      properties:
+        fixtureId: { type: string, format: uuid }
+        startsAt: { type: string, format: date-time }
+        venue: { type: string }
+        opponent:
+          type: string
+          description: For a refereed match, both squads.
+    Snapshot:
+      type: object
+      required: [upcomingGames, upcomingRefMatches, savedAt]
+      properties:
+        nextGame: { $ref: '#/components/schemas/SnapshotEntry' }
+        nextRefMatch: { $ref: '#/components/schemas/SnapshotEntry' }
+        upcomingGames: { type: array, items: { $ref: '#/components/schemas/SnapshotEntry' } }
+        upcomingRefMatches: { type: array, items: { $ref: '#/components/schemas/SnapshotEntry' } }
+        savedAt: { type: string, format: date-time }
+    ReminderRequest:
+      type: object
+      required: [fixtureId]
+      properties:
+        fixtureId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: 'required' }

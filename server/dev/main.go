@@ -10,6 +10,7 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"walkingfootballsquad.org/server/dev/seed"
 
@@ -17,6 +18,7 @@ import (
 	"walkingfootballsquad.org/server/internal/app"
 	"walkingfootballsquad.org/server/internal/config"
 	"walkingfootballsquad.org/server/internal/database"
+	"walkingfootballsquad.org/server/internal/notification"
 )
 
 const defaultPreviewOrigin = "http://localhost:5173"
@@ -99,10 +101,13 @@ func (s *devServer) newDependencies(settings config.Server) app.Dependencies {
 	corsConfig.AllowOrigins = []string{s.previewOrigin}
 	corsConfig.AddAllowHeaders("Authorization")
 	return app.Dependencies{
-		Config:     settings,
-		Logger:     logger,
-		Now:        time.Now,
-		Mailer:     fakeMailer{logger: logger},
+		Config: settings,
+		Logger: logger,
+		Now:    time.Now,
+		Mailer: fakeMailer{logger: logger},
+		NewPushSender: func(db *gorm.DB) notification.PushSender {
+			return fakePushSender{logger: logger, next: notification.SocketPushSender{DB: db}}
+		},
 		Middleware: []gin.HandlerFunc{cors.New(corsConfig)},
 	}
 }

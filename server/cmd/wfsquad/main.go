@@ -8,12 +8,14 @@ import (
 	"time"
 
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"walkingfootballsquad.org/server/internal/admincli"
 	"walkingfootballsquad.org/server/internal/app"
 	"walkingfootballsquad.org/server/internal/config"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/mail"
+	"walkingfootballsquad.org/server/internal/notification"
 )
 
 func main() {
@@ -36,10 +38,11 @@ func runServe(command *cobra.Command, _ []string) error {
 		return err
 	}
 	return app.ListenAndServe(command.Context(), app.Dependencies{
-		Config: settings,
-		Logger: slog.New(slog.NewJSONHandler(os.Stdout, nil)),
-		Now:    time.Now,
-		Mailer: mailer,
+		Config:        settings,
+		Logger:        slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Now:           time.Now,
+		Mailer:        mailer,
+		NewPushSender: func(db *gorm.DB) notification.PushSender { return notification.SocketPushSender{DB: db} },
 	})
 }
 

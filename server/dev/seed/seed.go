@@ -87,7 +87,7 @@ func (s *seeder) runSteps(ctx context.Context) error {
 	}
 	steps := []func(context.Context) error{
 		s.createLogins, s.importSeason, s.createRosters, s.createChildren,
-		s.answerNextGames, s.pickNextSquad, s.refereeMatches,
+		s.answerNextGames, s.pickNextSquad, s.refereeMatches, s.postMessages, s.discardNotifications,
 	}
 	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {
@@ -101,4 +101,9 @@ func (s *seeder) runSteps(ctx context.Context) error {
 func (s *seeder) Send(_ context.Context, message mail.Message) error {
 	s.lastEmail = message
 	return nil
+}
+
+// discardNotifications keeps the seed's own history from being sent when the server starts.
+func (s *seeder) discardNotifications(ctx context.Context) error {
+	return database.WrapError("delete outbox entries", s.DB.WithContext(ctx).Exec("DELETE FROM outbox_entries"))
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -120,8 +121,8 @@ func (s *Service) SetPassword(ctx context.Context, session model.Session, passwo
 }
 
 func hashPassword(password string) (string, error) {
-	if utf8.RuneCountInString(password) < minPasswordLength || len(password) > maxPasswordBytes {
-		return "", apperror.NewInvalid("password must have at least %d characters and at most %d bytes",
+	if utf8.RuneCountInString(password) < minPasswordLength || len(password) > maxPasswordBytes || strings.ContainsRune(password, 0) {
+		return "", apperror.NewInvalid("password must have at least %d characters, at most %d bytes and no NUL",
 			minPasswordLength, maxPasswordBytes)
 	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)

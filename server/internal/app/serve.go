@@ -21,7 +21,6 @@ const (
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second
 	maxHeaderBytes  = 16 << 10
-	cleanupInterval = time.Hour
 )
 
 // ListenAndServe runs the server on HTTP_ADDR until ctx is done.
@@ -44,7 +43,6 @@ func Serve(ctx context.Context, listener net.Listener, dependencies Dependencies
 
 	handlers := NewHandlers(pool.DB, dependencies)
 	router, err := httpapi.NewRouter(handlers, httpapi.RouterOptions{
-		Logger:         logger,
 		TrustedProxies: dependencies.Config.TrustedProxies,
 		Middleware:     dependencies.Middleware,
 	})
@@ -52,10 +50,16 @@ func Serve(ctx context.Context, listener net.Listener, dependencies Dependencies
 		return err
 	}
 
+	notificationWorker, err := newWorker(pool.DB, dependencies)
+	if err != nil {
+		return err
+	}
+
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, listener, router, logger) })
+	group.Go(func() error { return notificationWorker.Run(ctx) })
 	group.Go(func() error {
-		runPeriodically(ctx, logger, "delete expired rows", cleanupInterval, handlers.Accounts.DeleteExpiredRows)
+		runBackgroundJobs(ctx, handlers, dependencies.Config.DatabaseURL)
 		return nil
 	})
 	logger.Info("listening", "address", listener.Addr().String())
@@ -80,19 +84,5 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler,
 		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownContext)
-	}
-}
-
-// runPeriodically runs job now and after each interval, until ctx is done.
-func runPeriodically(ctx context.Context, logger *slog.Logger, name string, interval time.Duration, job func(context.Context) error) {
-	for {
-		if err := job(ctx); err != nil && ctx.Err() == nil {
-			logger.Error(name, "error", err)
-		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-time.After(interval):
-		}
 	}
 }

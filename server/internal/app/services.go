@@ -13,6 +13,7 @@ import (
 	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/admincli"
 	"walkingfootballsquad.org/server/internal/availability"
+	"walkingfootballsquad.org/server/internal/calendar"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/config"
 	"walkingfootballsquad.org/server/internal/database"
@@ -20,17 +21,22 @@ import (
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/httpapi"
 	"walkingfootballsquad.org/server/internal/mail"
+	"walkingfootballsquad.org/server/internal/notification"
+	"walkingfootballsquad.org/server/internal/realtime"
 	"walkingfootballsquad.org/server/internal/referee"
+	"walkingfootballsquad.org/server/internal/snapshot"
 	"walkingfootballsquad.org/server/internal/squad"
+	"walkingfootballsquad.org/server/internal/thread"
 )
 
 // Dependencies is what an entry point passes to the server.
 type Dependencies struct {
-	Config     config.Server
-	Logger     *slog.Logger
-	Now        func() time.Time
-	Mailer     mail.Sender
-	Middleware []gin.HandlerFunc
+	Config        config.Server
+	Logger        *slog.Logger
+	Now           func() time.Time
+	Mailer        mail.Sender
+	NewPushSender func(*gorm.DB) notification.PushSender
+	Middleware    []gin.HandlerFunc
 }
 
 // NewHandlers creates the feature services behind the HTTP API.
@@ -39,6 +45,8 @@ func NewHandlers(db *gorm.DB, dependencies Dependencies) *httpapi.Handlers {
 	return &httpapi.Handlers{
 		DB:       db,
 		Location: location,
+		Logger:   dependencies.Logger,
+		Hub:      realtime.NewHub(dependencies.Logger),
 		Accounts: &account.Service{
 			DB:                 db,
 			Now:                now,
@@ -46,11 +54,15 @@ func NewHandlers(db *gorm.DB, dependencies Dependencies) *httpapi.Handlers {
 			Secret:             []byte(dependencies.Config.JWTSecret),
 			OnCredentialsReset: squad.DeletePendingMembership,
 		},
-		Competition:  &competition.Service{DB: db},
-		Squads:       &squad.Service{DB: db, Now: now},
-		Availability: &availability.Service{DB: db, Now: now, Location: location},
-		Deletions:    &deletion.Service{DB: db, Now: now},
-		Referee:      &referee.Service{DB: db, Now: now, Location: location},
+		Competition:   &competition.Service{DB: db},
+		Squads:        &squad.Service{DB: db, Now: now},
+		Availability:  &availability.Service{DB: db, Now: now, Location: location},
+		Deletions:     &deletion.Service{DB: db, Now: now},
+		Referee:       &referee.Service{DB: db, Now: now, Location: location},
+		Threads:       &thread.Service{DB: db, Now: now},
+		Notifications: &notification.Service{DB: db},
+		Snapshots:     &snapshot.Service{DB: db, Now: now},
+		Calendars:     &calendar.Service{DB: db},
 	}
 }
 

@@ -48,26 +48,31 @@ func (s *Service) SetAnswer(ctx context.Context, userID uuid.UUID, input AnswerI
 		if err != nil {
 			return model.Availability{}, err
 		}
-		if err := authorizeAnswer(tx, userID, input.Person, fixture); err != nil {
+		member, err := authorizeAnswer(tx, userID, input.Person, fixture)
+		if err != nil {
 			return model.Availability{}, err
 		}
 		if err := s.requireOpenFixture(fixture, input.FixtureStartsAt, now); err != nil {
 			return model.Availability{}, err
 		}
-		return upsertAnswer(tx, userID, input, now)
+		stored, err := upsertAnswer(tx, userID, input, now)
+		if err != nil || !stored.Selected {
+			return stored, err
+		}
+		return stored, s.updateNotice(tx, withdrawalNotice, fixture, member, *stored.Answer != model.AnswerYes)
 	})
 }
 
-func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixture model.Fixture) error {
-	_, err := database.TakeRow[model.RosterEntry](tx.
+func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixture model.Fixture) (model.RosterEntry, error) {
+	member, err := database.TakeRow[model.RosterEntry](tx.
 		Where("account_user_id = ? AND person_kind = ? AND person_id = ?", userID, person.Kind, person.ID).
 		Where("squad_id IN ?", []uuid.UUID{fixture.HomeSquadID, fixture.AwaySquadID}), errPersonNotAllowed)
 	if errors.Is(err, errPersonNotAllowed) {
 		if _, err := squad.RequireApprovedMembership(tx, userID); err != nil {
-			return err
+			return member, err
 		}
 	}
-	return err
+	return member, err
 }
 
 func (s *Service) requireOpenFixture(fixture model.Fixture, expectedStartsAt *time.Time, now time.Time) error {

@@ -43,7 +43,10 @@ func (s *Service) SetSelection(ctx context.Context, userID uuid.UUID, input Sele
 			Columns:   availabilityKey,
 			DoUpdates: clause.AssignmentColumns([]string{"selected", "updated_at"}),
 		}).Create(&stored)
-		return stored, database.WrapError("upsert selection", result)
+		if result.Error != nil || member.AccountUserID == userID {
+			return stored, database.WrapError("upsert selection", result)
+		}
+		return stored, s.updateNotice(tx, pickedNotice, fixture.Fixture, member, input.Selected)
 	})
 }
 

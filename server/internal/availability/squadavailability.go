@@ -4,6 +4,7 @@ import (
 	"context"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -22,6 +23,8 @@ type SquadAvailability struct {
 	Fixture          *competition.Fixture
 	UpcomingFixtures []competition.Fixture
 	Members          []Member
+	// LastReminderAt is set for a convenor only.
+	LastReminderAt *time.Time
 }
 
 // Member is a squad member as one viewer may see them.
@@ -56,6 +59,11 @@ func (s *Service) GetSquadAvailability(ctx context.Context, userID, squadID uuid
 	}
 	if result.Members, err = listMembers(db, squadID, fixtureID); err != nil {
 		return SquadAvailability{}, err
+	}
+	if access.IsConvenor {
+		if result.LastReminderAt, err = getLastReminderTime(db, squadID, fixtureID); err != nil {
+			return SquadAvailability{}, err
+		}
 	}
 	redactMembers(result.Members, userID, access)
 	// Sorting follows redaction, so the order reveals nothing about a hidden name.

@@ -2,6 +2,7 @@ package competition
 
 import (
 	"context"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,6 +23,17 @@ type Fixture struct {
 	AwaySquadName  string
 	AwayCrestIndex int
 	RefereeName    string
+}
+
+// GetMatchup returns "Ash v Birch".
+func (f Fixture) GetMatchup() string {
+	return f.HomeSquadName + " v " + f.AwaySquadName
+}
+
+// Describe returns "Ash v Birch, Sat 3 Apr at 9:00 am, Ash Park", for a notification.
+func (f Fixture) Describe(location *time.Location) string {
+	kickOff := f.StartsAt.In(location).Format("Mon 2 Jan at 3:04 pm")
+	return strings.TrimSuffix(f.GetMatchup()+", "+kickOff+", "+f.Venue, ", ")
 }
 
 // QueryFixtures starts a query whose rows scan into Fixture, plus extraColumns. It joins grades,
@@ -65,10 +77,13 @@ func GetFixture(tx *gorm.DB, fixtureID uuid.UUID) (Fixture, error) {
 
 // ListScheduledFixtures returns a squad's scheduled fixtures that start after now, soonest first.
 func ListScheduledFixtures(tx *gorm.DB, squadID uuid.UUID, now time.Time) ([]Fixture, error) {
-	return database.FindRows[Fixture](QueryFixtures(tx).
-		Where("? IN (fixtures.home_squad_id, fixtures.away_squad_id)", squadID).
-		Where("fixtures.status = ? AND fixtures.starts_at > ?", model.FixtureScheduled, now).
-		Order("fixtures.starts_at, fixtures.id"))
+	return database.FindRows[Fixture](QuerySquadFixtures(tx, squadID).
+		Where("fixtures.status = ? AND fixtures.starts_at > ?", model.FixtureScheduled, now))
+}
+
+// QuerySquadFixtures is QueryFixtures for one squad, soonest first.
+func QuerySquadFixtures(tx *gorm.DB, squadID uuid.UUID) *gorm.DB {
+	return QueryFixtures(tx).Where("? IN (fixtures.home_squad_id, fixtures.away_squad_id)", squadID).Order("fixtures.starts_at, fixtures.id")
 }
 
 func newFixtureNotFoundError(fixtureID uuid.UUID) error {

@@ -3,6 +3,7 @@ package deletion
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,10 +14,12 @@ import (
 	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/notification"
+	"walkingfootballsquad.org/server/internal/thread"
 )
 
-// DeadlineDays is the time that the admin has to complete a request.
-const DeadlineDays = 30
+// deadlineDays is the time that the admin has to complete a request.
+const deadlineDays = 30
 
 // Service records and completes deletion requests.
 type Service struct {
@@ -30,17 +33,23 @@ type Request struct {
 	DaysLeft int
 }
 
-// RequestDeletion marks a user's account for deletion.
+// RequestDeletion marks a user's account for deletion, and tells the admin.
 func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {
-	_, err := account.RequestDeletion(s.DB.WithContext(ctx), userID, s.Now())
-	return err
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		isFirstRequest, err := account.RequestDeletion(tx, userID, s.Now())
+		if err != nil || !isFirstRequest {
+			return err
+		}
+		return account.NotifyAdmin(notification.Outbox{Tx: tx, Now: s.Now()}, userID, "Data deletion request",
+			fmt.Sprintf("has asked for their data to be deleted. You have %d days.\n\nSee: wfsquad admin deletions list", deadlineDays))
+	})
 }
 
 // ListRequests returns the pending deletions, oldest first.
 func (s *Service) ListRequests(ctx context.Context) ([]Request, error) {
 	return database.FindRows[Request](s.DB.WithContext(ctx).Raw(`
 		SELECT *, ? - extract(day FROM ? - deletion_requested_at)::integer AS days_left
-		FROM users WHERE deletion_requested_at IS NOT NULL ORDER BY deletion_requested_at`, DeadlineDays, s.Now()))
+		FROM users WHERE deletion_requested_at IS NOT NULL ORDER BY deletion_requested_at`, deadlineDays, s.Now()))
 }
 
 // CompleteDeletion erases the account of a user who asked for that.
@@ -52,6 +61,9 @@ func (s *Service) CompleteDeletion(ctx context.Context, email string) error {
 		}
 		if user.DeletionRequestedAt == nil {
 			return apperror.NewInvalid("%q has not requested deletion", user.Email)
+		}
+		if err := thread.AnonymizeAuthor(tx, user.ID); err != nil {
+			return err
 		}
 		return account.DeleteUser(tx, user.ID)
 	})

@@ -28,6 +28,7 @@ func TestCompleteDeletion_LeavesNoPersonalDataInAnyTable(t *testing.T) {
 		env.SetSelection(convenor, member, true)
 		env.SetAnswer(member, env.FindFixture("Ash", "Birch").ID, model.AnswerNo)
 	}
+	env.PostMessage(user, "Hello")
 	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), user.ID))
 	require.Contains(t, dumpEveryTable(t, env), "arjun")
 

@@ -11,7 +11,9 @@ import (
 	"walkingfootballsquad.org/server/internal/availability"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/fixtureadmin/fixturecsv"
+	"walkingfootballsquad.org/server/internal/fixturechange"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/notification"
 )
 
 var (
@@ -61,6 +63,10 @@ func (s *Service) saveChanges(tx *gorm.DB, changes []fixtureChange) error {
 		}
 	}
 	return availability.ClearFixtures(tx, movedIDs)
+}
+
+func (s *Service) notifyMembers(tx *gorm.DB, earlierVersions ...model.Fixture) error {
+	return fixturechange.NotifyMembers(notification.Outbox{Tx: tx, Now: s.Now()}, s.Location, uuid.Nil, earlierVersions...)
 }
 
 func (c fixtureChange) movesDay(location *time.Location) bool {

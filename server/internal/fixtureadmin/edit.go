@@ -99,6 +99,9 @@ func (s *Service) editFixture(ctx context.Context, fixtureID uuid.UUID, edit fun
 		if err := edit(fixtureEditor{tx, s.Location, &after}); err != nil {
 			return err
 		}
-		return s.saveChanges(tx, []fixtureChange{{before: &before, after: after}})
+		if err := s.saveChanges(tx, []fixtureChange{{before: &before, after: after}}); err != nil {
+			return err
+		}
+		return s.notifyMembers(tx, before)
 	})
 }

@@ -14,6 +14,7 @@ import (
 	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/fixtureadmin/fixturecsv"
+	"walkingfootballsquad.org/server/internal/model"
 	"walkingfootballsquad.org/server/internal/validation"
 )
 
@@ -99,12 +100,23 @@ func (s *Service) ImportFixtures(ctx context.Context, source io.Reader, options 
 		if options.DryRun {
 			return current.report, errDryRun
 		}
-		return current.report, nil
+		return current.report, s.notifyMembers(tx, current.listUpdatedFutureFixtures(s.Now())...)
 	})
 	if errors.Is(err, errDryRun) {
 		return report, nil
 	}
 	return report, err
+}
+
+// listUpdatedFutureFixtures returns the earlier version of each updated fixture that was, or now is, after now.
+func (f *fileImport) listUpdatedFutureFixtures(now time.Time) []model.Fixture {
+	var fixtures []model.Fixture
+	for _, change := range f.updates {
+		if change.before.StartsAt.After(now) || change.after.StartsAt.After(now) {
+			fixtures = append(fixtures, *change.before)
+		}
+	}
+	return fixtures
 }
 
 func (f *fileImport) planRows(rows []fixturecsv.Row) error {

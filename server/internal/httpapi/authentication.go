@@ -16,18 +16,19 @@ const optionalSessionRoute = "POST /auth/code/verify"
 
 // publicRoutes need no session. Every other route is refused without one.
 var publicRoutes = map[string]bool{
-	"GET /healthz":            true,
-	"GET /readyz":             true,
-	"GET /clubs":              true,
-	"GET /clubs/:id/squads":   true,
-	"GET /grades":             true,
-	"GET /fixtures":           true,
-	"GET /fixtures/:id":       true,
-	"GET /ladder":             true,
-	"POST /auth/signup":       true,
-	"POST /auth/login":        true,
-	"POST /auth/code/request": true,
-	optionalSessionRoute:      true,
+	"GET /healthz":                 true,
+	"GET /readyz":                  true,
+	"GET /clubs":                   true,
+	"GET /clubs/:id/squads":        true,
+	"GET /grades":                  true,
+	"GET /fixtures":                true,
+	"GET /fixtures/:id":            true,
+	"GET /squads/:id/calendar.ics": true,
+	"GET /ladder":                  true,
+	"POST /auth/signup":            true,
+	"POST /auth/login":             true,
+	"POST /auth/code/request":      true,
+	optionalSessionRoute:           true,
 }
 
 // caller describes who sent a request. Its Session is zero for a guest.

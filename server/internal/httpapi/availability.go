@@ -48,6 +48,7 @@ func (h *Handlers) GetSquad(ctx context.Context, request api.GetSquadRequestObje
 		Fixture:          mapPointer(result.Fixture, h.toFixture),
 		UpcomingFixtures: mapSlice(result.UpcomingFixtures, h.toFixture),
 		Members:          mapSlice(result.Members, toSquadMember),
+		LastReminderAt:   mapPointer(result.LastReminderAt, h.toLocalTime),
 	}, nil
 }
 

@@ -28,9 +28,9 @@ func omitZero[Value comparable](value Value) *Value {
 	return &value
 }
 
-// toLocalTime gives instant the association's UTC offset.
+// toLocalTime gives instant the association's UTC offset, and the precision of a JavaScript date.
 func (h *Handlers) toLocalTime(instant time.Time) time.Time {
-	return instant.In(h.Location)
+	return instant.In(h.Location).Truncate(time.Millisecond)
 }
 
 // getValueOrZero reads an optional request field.

@@ -51,18 +51,23 @@ func (h *Handlers) loadUser(ctx context.Context, userID uuid.UUID) (api.User, er
 	if err != nil {
 		return api.User{}, err
 	}
+	settings, err := h.Notifications.GetSettings(ctx, userID)
+	if err != nil {
+		return api.User{}, err
+	}
 	return api.User{
-		ID:                  user.ID,
-		Email:               user.Email,
-		Name:                user.Name,
-		Phone:               omitZero(user.Phone),
-		EmailVerified:       user.EmailVerifiedAt != nil,
-		HasPassword:         user.PasswordHash != "",
-		Roles:               mapSlice(affiliation.Roles, func(role string) api.Role { return api.Role(role) }),
-		Membership:          mapPointer(affiliation.Membership, toMembership),
-		Squads:              mapSlice(affiliation.Squads, toUserSquad),
-		Children:            mapSlice(affiliation.Children, toChild),
-		DeletionRequestedAt: mapPointer(user.DeletionRequestedAt, h.toLocalTime),
+		ID:                   user.ID,
+		Email:                user.Email,
+		Name:                 user.Name,
+		Phone:                omitZero(user.Phone),
+		EmailVerified:        user.EmailVerifiedAt != nil,
+		HasPassword:          user.PasswordHash != "",
+		Roles:                mapSlice(affiliation.Roles, func(role string) api.Role { return api.Role(role) }),
+		Membership:           mapPointer(affiliation.Membership, toMembership),
+		Squads:               mapSlice(affiliation.Squads, toUserSquad),
+		Children:             mapSlice(affiliation.Children, toChild),
+		DeletionRequestedAt:  mapPointer(user.DeletionRequestedAt, h.toLocalTime),
+		NotificationSettings: api.NotificationSettings{RemindersEnabled: settings.RemindersEnabled, MutedSquadIds: settings.MutedSquadIDs},
 	}, nil
 }
 

@@ -15,29 +15,39 @@ import (
 	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/availability"
+	"walkingfootballsquad.org/server/internal/calendar"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/deletion"
+	"walkingfootballsquad.org/server/internal/notification"
+	"walkingfootballsquad.org/server/internal/realtime"
 	"walkingfootballsquad.org/server/internal/referee"
+	"walkingfootballsquad.org/server/internal/snapshot"
 	"walkingfootballsquad.org/server/internal/squad"
+	"walkingfootballsquad.org/server/internal/thread"
 )
 
 const minGzipBytes = 1024
 
 // Handlers implements api.StrictServerInterface.
 type Handlers struct {
-	DB           *gorm.DB
-	Location     *time.Location
-	Accounts     *account.Service
-	Competition  *competition.Service
-	Squads       *squad.Service
-	Availability *availability.Service
-	Deletions    *deletion.Service
-	Referee      *referee.Service
+	DB            *gorm.DB
+	Location      *time.Location
+	Logger        *slog.Logger
+	Hub           *realtime.Hub
+	Accounts      *account.Service
+	Competition   *competition.Service
+	Squads        *squad.Service
+	Availability  *availability.Service
+	Deletions     *deletion.Service
+	Referee       *referee.Service
+	Threads       *thread.Service
+	Notifications *notification.Service
+	Snapshots     *snapshot.Service
+	Calendars     *calendar.Service
 }
 
 // RouterOptions configures NewRouter.
 type RouterOptions struct {
-	Logger         *slog.Logger
 	TrustedProxies []string
 	// Middleware runs before authentication.
 	Middleware []gin.HandlerFunc
@@ -54,9 +64,10 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(newRequestLogger(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanicError))
+	router.Use(newRequestLogger(handlers.Logger), gin.CustomRecoveryWithWriter(nil, writePanicError))
 	router.Use(options.Middleware...)
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.NewNotFound("no such route")) })
+	router.GET("/ws", handlers.serveSocket)
 
 	operations := router.Group("", limitRequest, handlers.authenticateRequest,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)), addETag)

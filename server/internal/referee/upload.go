@@ -12,7 +12,9 @@ import (
 	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/database"
+	"walkingfootballsquad.org/server/internal/fixturechange"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/notification"
 )
 
 var (
@@ -57,7 +59,10 @@ func (s *Service) appendEvents(tx *gorm.DB, fixture model.Fixture, batch []model
 	}
 	updated := fixture
 	ComputeMatchState(log).applyTo(&updated)
-	return competition.UpsertFixtures(tx, s.Now(), updated)
+	if err := competition.UpsertFixtures(tx, s.Now(), updated); err != nil || updated.Status == fixture.Status {
+		return err
+	}
+	return fixturechange.NotifyMembers(notification.Outbox{Tx: tx, Now: s.Now()}, s.Location, *fixture.RefereeUserID, fixture)
 }
 
 // mergeEvents returns log followed by the events of batch that it lacks.

@@ -11,6 +11,7 @@ import (
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/notification"
 )
 
 // Application is a membership with the applicant's details, for the admin.
@@ -72,8 +73,26 @@ func (s *Service) decideMembership(tx *gorm.DB, user model.User, status model.Me
 		return membership, err
 	}
 	membership.Status = status
-	return membership, database.WrapError("update membership",
-		tx.Model(&model.ClubMembership{ID: membership.ID}).Update("status", status))
+	result := tx.Model(&model.ClubMembership{ID: membership.ID}).Update("status", status)
+	if err := database.WrapError("update membership", result); err != nil {
+		return Membership{}, err
+	}
+	return membership, notification.Outbox{Tx: tx, Now: s.Now()}.AddPushAndEmail(describeDecision(membership), user.ID)
+}
+
+func describeDecision(membership Membership) model.Notification {
+	if membership.Status == model.MembershipApproved {
+		return model.Notification{
+			Title: "Welcome to " + membership.ClubName,
+			Body:  "Your membership has been approved. Your games will show as soon as you're in a squad.",
+			Link:  notification.MyGamesLink,
+		}
+	}
+	return model.Notification{
+		Title: "Your membership of " + membership.ClubName,
+		Body:  "Your membership wasn't approved. Please check with the club; you can apply again.",
+		Link:  notification.MyGamesLink,
+	}
 }
 
 func lockMembership(tx *gorm.DB, user model.User) (Membership, error) {

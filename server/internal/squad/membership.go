@@ -7,10 +7,12 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/notification"
 	"walkingfootballsquad.org/server/internal/validation"
 )
 
@@ -52,7 +54,9 @@ func (s *Service) RequestMembership(ctx context.Context, userID, clubID uuid.UUI
 		if err := database.RequireAffectedRow("upsert membership", result, errAlreadyMember); err != nil {
 			return Membership{}, err
 		}
-		return Membership{ClubMembership: membership, ClubName: club.Name}, nil
+		err = account.NotifyAdmin(notification.Outbox{Tx: tx, Now: s.Now()}, userID, "New membership request",
+			"has asked to join "+club.Name+".\n\nSee: wfsquad admin memberships list --pending")
+		return Membership{ClubMembership: membership, ClubName: club.Name}, err
 	})
 }
 

@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"walkingfootballsquad.org/server/internal/account"
-	"walkingfootballsquad.org/server/internal/availability"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/model"
@@ -93,7 +92,8 @@ func (e *Environment) RequestCode(email string) string {
 	return ""
 }
 
-// CreateUser creates a user with no club. "Joan Abara" gets the email joan.abara@example.org.
+// CreateUser creates a user with no club. "Joan Abara" gets the email joan.abara@example.org
+// and the push token joan.abara.
 func (e *Environment) CreateUser(name string) User {
 	ctx := e.t.Context()
 	email := strings.ToLower(strings.ReplaceAll(name, " ", ".")) + "@example.org"
@@ -102,6 +102,7 @@ func (e *Environment) CreateUser(name string) User {
 	require.NoError(e.t, e.Accounts.UpdateProfile(ctx, signIn.UserID, account.ProfileUpdate{Name: &name}))
 	session, err := e.Accounts.AuthenticateToken(ctx, signIn.Token)
 	require.NoError(e.t, err)
+	require.NoError(e.t, e.Notifications.RegisterPushToken(ctx, session.ID, getLocalPart(email)))
 	return User{
 		ID: signIn.UserID, SessionID: session.ID, Email: email, Token: signIn.Token,
 		Person: model.PersonRef{Kind: model.PersonUser, ID: signIn.UserID},
@@ -120,6 +121,7 @@ func (e *Environment) CreatePendingMember(name, squadName string) User {
 func (e *Environment) CreateClubMember(name, squadName string) User {
 	user := e.CreatePendingMember(name, squadName)
 	e.MustRunAdmin("memberships", "approve", user.Email)
+	e.DiscardNotifications()
 	return user
 }
 
@@ -137,13 +139,6 @@ func (e *Environment) CreateConvenor(name, squadName string) User {
 	return user
 }
 
-// SetAnswer stores a user's own answer for a fixture.
-func (e *Environment) SetAnswer(user User, fixtureID uuid.UUID, answer model.Answer) {
-	_, err := e.Availability.SetAnswer(e.t.Context(), user.ID,
-		availability.AnswerInput{FixtureID: fixtureID, Person: user.Person, Answer: answer})
-	require.NoError(e.t, err)
-}
-
 // CreateChild adds a child of parent to squadName. The result has the parent's session and the child's Person.
 func (e *Environment) CreateChild(parent User, name, squadName string) User {
 	child, err := e.Squads.CreateChild(e.t.Context(), parent.ID,
@@ -158,19 +153,4 @@ func (e *Environment) CreateReferee(name string) User {
 	user := e.CreateUser(name)
 	e.UpdateFirstFixture("--referee", user.Email)
 	return user
-}
-
-// UpdateFirstFixture runs `fixtures update` on Ash v Birch.
-func (e *Environment) UpdateFirstFixture(flags ...string) {
-	e.t.Helper()
-	e.MustRunAdmin(append([]string{"fixtures", "update", e.FindFixture("Ash", "Birch").ID.String()}, flags...)...)
-}
-
-// SetSelection picks or unpicks a member of Ash for Ash v Birch.
-func (e *Environment) SetSelection(convenor, member User, isSelected bool) {
-	fixture := e.FindFixture("Ash", "Birch")
-	_, err := e.Availability.SetSelection(e.t.Context(), convenor.ID, availability.SelectionInput{
-		FixtureID: fixture.ID, SquadID: fixture.HomeSquadID, Person: member.Person, Selected: isSelected,
-	})
-	require.NoError(e.t, err)
 }

@@ -1,14 +1,17 @@
 package testkit
 
 import (
+	"cmp"
 	"context"
 	"io"
 	"log/slog"
+	"os"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"walkingfootballsquad.org/server/internal/admincli"
 	"walkingfootballsquad.org/server/internal/app"
@@ -17,6 +20,7 @@ import (
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/httpapi"
+	"walkingfootballsquad.org/server/internal/notification"
 )
 
 // Environment is the feature services on a database of their own, in Australia/Sydney on 1 April 2027.
@@ -26,6 +30,7 @@ type Environment struct {
 	Dependencies app.Dependencies
 	Clock        *FakeClock
 	Mailer       *FakeMailer
+	PushSender   *FakePushSender
 	Log          *LogRecorder
 	t            testing.TB
 }
@@ -36,6 +41,8 @@ func NewEnvironment(t testing.TB) *Environment {
 	require.NoError(t, err)
 	var settings config.Server
 	settings.DatabaseURL = CreateDatabase(t)
+	settings.RedisURL = cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379")
+	settings.AdminEmail = "admin@example.org"
 	settings.TimeZone.Location = location
 	settings.JWTSecret = config.JWTSecret(strings.Repeat("test", 8))
 
@@ -43,12 +50,13 @@ func NewEnvironment(t testing.TB) *Environment {
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, pool.Close()) })
 
-	env := &Environment{Clock: &FakeClock{}, Mailer: &FakeMailer{}, Log: &LogRecorder{}, t: t}
+	env := &Environment{Clock: &FakeClock{}, Mailer: &FakeMailer{}, PushSender: &FakePushSender{}, Log: &LogRecorder{}, t: t}
 	env.Dependencies = app.Dependencies{
-		Config: settings,
-		Logger: slog.New(slog.NewJSONHandler(env.Log, nil)),
-		Now:    env.Clock.Now,
-		Mailer: env.Mailer,
+		Config:        settings,
+		Logger:        slog.New(slog.NewJSONHandler(env.Log, nil)),
+		Now:           env.Clock.Now,
+		Mailer:        env.Mailer,
+		NewPushSender: func(*gorm.DB) notification.PushSender { return env.PushSender },
 	}
 	env.Handlers = app.NewHandlers(pool.DB, env.Dependencies)
 	env.Admin = app.NewAdminServices(pool.DB, env.Clock.Now, location)

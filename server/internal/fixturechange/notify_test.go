@@ -1,0 +1,79 @@
+package fixturechange_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/testkit"
+)
+
+func TestUpdateFixture_PushesAndEmailsEachKindOfChange(t *testing.T) {
+	for flag, expectedTitle := range map[string]string{
+		"--starts-at=2027-04-03 11:00": "New kick-off time",
+		"--starts-at=2027-04-04 09:00": "Game moved to another day",
+		"--venue=Oak Park":             "New venue",
+		"--status=postponed":           "Game postponed",
+		"--status=cancelled":           "Game cancelled",
+	} {
+		t.Run(expectedTitle, func(t *testing.T) {
+			env := testkit.NewSeasonEnvironment(t)
+			env.CreatePlayer("Joan", "Ash")
+
+			env.UpdateFirstFixture(flag)
+
+			assert.Equal(t, []string{"email joan: " + expectedTitle, "push joan: " + expectedTitle}, env.DeliverNotifications())
+		})
+	}
+}
+
+func TestUpdateFixture_TellsBothSquadsParentsAndRefereeDespiteMute(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.MuteSquad(env.CreatePlayer("Home", "Ash"))
+	env.CreateChild(env.CreateClubMember("Parent", "Birch"), "Ruby", "Birch")
+	env.CreatePlayer("Unrelated", "Cedar")
+	env.CreateReferee("Referee")
+
+	env.UpdateFirstFixture("--venue", "Oak Park")
+
+	env.DeliverNotifications()
+	assert.ElementsMatch(t, []string{"home", "parent", "referee"}, env.PushSender.List()[0].Tokens)
+}
+
+func TestKickOffAndFullTime_PushToPlayersWithoutEmail(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.CreatePlayer("Joan", "Ash")
+	user := env.CreateReferee("Helen")
+
+	for index, eventType := range []model.MatchEventType{model.EventStart, model.EventPause, model.EventEnd} {
+		event := model.MatchEvent{ID: uuid.New(), Sequence: index + 1, Type: eventType, DeviceTime: env.Clock.Now()}
+		_, err := env.Referee.UploadEvents(t.Context(), user.ID, env.FindFixture("Ash", "Birch").ID, []model.MatchEvent{event})
+		require.NoError(t, err)
+	}
+
+	assert.Equal(t, []string{"push joan: Full time", "push joan: Game under way"}, env.DeliverNotifications())
+}
+
+const movedVenuesCSV = "round,date,home,away,venue\n1,,Ash,Birch,Oak Park\n2,,Cedar,Ash,Oak Park"
+
+func TestImport_SendsEachPersonOneSummary(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.CreatePlayer("Joan", "Ash")
+
+	env.MustImport(movedVenuesCSV)
+
+	assert.Equal(t, []string{"email joan: 2 games have changed", "push joan: 2 games have changed"}, env.DeliverNotifications())
+}
+
+func TestImport_SendsNothingForPastFixtures(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.CreatePlayer("Joan", "Ash")
+	env.Clock.Set(env.ParseTime("2027-04-11 09:00"))
+
+	env.MustImport(movedVenuesCSV)
+
+	assert.Empty(t, env.DeliverNotifications())
+}

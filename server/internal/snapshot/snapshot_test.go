@@ -1,0 +1,41 @@
+package snapshot_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"walkingfootballsquad.org/server/internal/snapshot"
+	"walkingfootballsquad.org/server/internal/testkit"
+)
+
+func getSnapshot(t *testing.T, env *testkit.Environment, user testkit.User) snapshot.Snapshot {
+	result, err := env.Snapshots.GetSnapshot(t.Context(), user.ID)
+	require.NoError(t, err)
+	return result
+}
+
+func TestGetSnapshot_OmitsPostponedFixture(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.UpdateFirstFixture("--status", "postponed")
+
+	games := getSnapshot(t, env, env.CreatePlayer("Joan", "Ash")).Games
+
+	require.Len(t, games, 1)
+	assert.Equal(t, "Cedar", games[0].Opponent)
+}
+
+func TestGetSnapshot_ListsGameOfParentAndChildOnce(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+
+	parent := env.CreateChild(env.CreatePlayer("Joan", "Ash"), "Ruby", "Ash")
+
+	assert.Len(t, getSnapshot(t, env, parent).Games, 2)
+}
+
+func TestGetSnapshot_NamesBothSquadsOfRefereedMatch(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+
+	assert.Equal(t, "Ash v Birch", getSnapshot(t, env, env.CreateReferee("Helen")).RefereedMatches[0].Opponent)
+}
