@@ -1,31 +1,33 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
-import { Linking, Share } from 'react-native';
 import Config from 'react-native-config';
 
+import { openPlatformSocket } from '../realtime/platformSocket';
 import type { Services } from '../services/services';
+import { createAlarmService } from './alarmService';
 import { parseApiUrl } from './apiUrl';
+import { clock } from './clock';
+import { setKeepAwake } from './keepAwake';
 import { keychainTokenStore } from './keychainTokenStore';
+import { createNetworkMonitor } from './networkMonitor';
+import { createPushService } from './pushService';
+import { sharing } from './sharing';
+import { openSqliteDatabase } from './sqliteDatabase';
+import { widgetWriter } from './widgetWriter';
 
 export function createNativeServices(): Services {
-  // The reachability check would call a third-party URL.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const storage = createAsyncStorage('wfsquad');
   return {
     apiUrl: parseApiUrl(Config.API_URL, __DEV__),
-    storage: createAsyncStorage('wfsquad'),
+    storage,
     tokenStore: keychainTokenStore,
-    network: {
-      subscribe: listener =>
-        NetInfo.addEventListener(state => listener(state.isConnected !== false)),
-    },
-    clock: { getWallTimeMs: () => Date.now() },
-    sharing: {
-      async openUrl(url) {
-        await Linking.openURL(url);
-      },
-      async shareText(message) {
-        await Share.share({ message });
-      },
-    },
+    network: createNetworkMonitor(),
+    clock,
+    sharing,
+    alarms: createAlarmService(),
+    push: createPushService(storage),
+    widget: widgetWriter,
+    openDatabase: openSqliteDatabase,
+    openSocket: openPlatformSocket,
+    setKeepAwake,
   };
 }

@@ -1,0 +1,10 @@
+import { type TurboModule, TurboModuleRegistry } from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** Replaces the snapshot file atomically, then reloads the widgets. */
+  writeSnapshot(json: string): Promise<void>;
+  /** Deletes the snapshot file if it exists, then reloads the widgets. */
+  clearSnapshot(): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('WidgetSnapshot');
