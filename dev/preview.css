@@ -49,3 +49,8 @@ body,
   font-family: 'MaterialDesignIcons';
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
+
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

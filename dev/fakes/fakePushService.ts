@@ -10,7 +10,7 @@ import { v4 as createUuid } from 'uuid';
 
 const TOKEN_KEY = 'dev:pushToken';
 
-/** Logs and records each notification, and lets a test open one. */
+/** Records each notification, and lets a test open one. */
 export class FakePushService implements PushService {
   notifications: PushNotification[] = [];
   permission: PushPermission = 'granted';

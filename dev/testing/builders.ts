@@ -4,6 +4,8 @@ import type {
   Grade,
   MatchDownload,
   MatchEventType,
+  Message,
+  MessagePage,
   Session,
   SquadSummary,
   User,
@@ -68,6 +70,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     membership: { id: 'membership-1', clubId: 'club-ash', clubName: 'Ash WFC', status: 'approved' },
     squads: [buildUserSquad()],
     children: [],
+    notificationSettings: { remindersEnabled: true, mutedSquadIds: [] },
     ...overrides,
   };
 }
@@ -121,4 +124,33 @@ export function buildMatch(...steps: [number, MatchAction | MatchEventType][]): 
     }
   }
   return match;
+}
+
+export function buildMessage(position: number, overrides: Partial<Message> = {}): Message {
+  return {
+    id: `message-${position}`,
+    squadId: ASH.id,
+    clientId: `other-${position}`,
+    position,
+    sequence: position,
+    authorUserId: 'user-colin',
+    authorName: 'Colin Petrakis',
+    text: `Message ${position}`,
+    deleted: false,
+    createdAt: '2027-04-01T09:00:00+11:00',
+    ...overrides,
+  };
+}
+
+export function buildMessagePage(
+  messages: Message[],
+  overrides: Partial<MessagePage> = {},
+): MessagePage {
+  return {
+    messages,
+    hasMore: false,
+    sequence: messages.at(-1)?.sequence ?? 0,
+    readPosition: 0,
+    ...overrides,
+  };
 }

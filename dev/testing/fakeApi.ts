@@ -5,7 +5,10 @@ import type {
   Grade,
   LadderRow,
   MatchDownload,
+  MessagePage,
   Session,
+  Snapshot,
+  ThreadMember,
   User,
 } from '@apiTypes';
 import { http, HttpResponse } from 'msw';
@@ -15,6 +18,7 @@ import {
   buildDownload,
   buildFixture,
   buildGame,
+  buildMessagePage,
   buildSession,
   buildUser,
   TEST_GRADE,
@@ -40,6 +44,16 @@ export const fakeApi = setupServer(
   createHandler<MatchDownload>('get', '/referee/matches/:id', buildDownload()),
   createHandler<Fixture>('post', '/referee/events', buildFixture()),
   createHandler<Session>('post', '/auth/login', buildSession()),
+  createHandler<MessagePage>('get', '/squads/:id/messages', buildMessagePage([])),
+  createHandler<MessagePage>('get', '/squads/:id/message-changes', buildMessagePage([])),
+  createHandler<ThreadMember[]>('get', '/squads/:id/thread-members', []),
+  createHandler<Snapshot>('get', '/me/snapshot', {
+    upcomingGames: [],
+    upcomingRefMatches: [],
+    savedAt: '2027-04-01T12:00:00+11:00',
+  }),
+  http.put(`${FAKE_API_URL}/me/push-token`, buildEmptyResponse),
+  http.put(`${FAKE_API_URL}/squads/:id/read-marker`, buildEmptyResponse),
   http.post(`${FAKE_API_URL}/auth/logout`, buildEmptyResponse),
 );
 

@@ -16,6 +16,11 @@ jest.mock(
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 configure({ asyncUtilTimeout: 10_000 });
 
+// The store, socket and queues run for real, so they update components outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 beforeAll(() => fakeApi.listen({ onUnhandledRequest: 'error' }));
 afterEach(() => fakeApi.resetHandlers());
 afterAll(() => fakeApi.close());

@@ -2,19 +2,21 @@ import { startBackgroundWork } from '@data/backgroundWork';
 import { loadRuntime, type Runtime } from '@data/runtime';
 import { startSession } from '@data/session';
 
-import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
+import { createFakeServices } from '../fakes/fakeServices';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { buildSession, buildUser, TEST_NOW_MS } from './builders';
 import { FAKE_API_URL, stubRead } from './fakeApi';
+import { FakeSocketServer } from './fakeSocketServer';
 
 const cleanups: (() => void)[] = [];
 
 afterEach(() => cleanups.splice(0).forEach(cleanUp => cleanUp()));
 
-export function createTestServices(): FakeServices {
+export function createTestServices() {
   const services = createFakeServices(FAKE_API_URL, createMemoryStorage());
   services.clock.getWallTimeMs = () => TEST_NOW_MS;
-  return services;
+  const socketServer = new FakeSocketServer();
+  return { ...services, socketServer, openSocket: socketServer.openSocket };
 }
 
 /** Loads a signed-in Runtime whose background work has not started. */

@@ -1,4 +1,4 @@
-import { type BrowserContext, expect, type Page } from '@playwright/test';
+import { type BrowserContext, expect, type Page, type WebSocketRoute } from '@playwright/test';
 
 import accounts from '../../dev/accounts.json';
 
@@ -7,6 +7,7 @@ export class Device {
   page: Page;
   readonly consoleErrors: string[] = [];
   private isApiReachable = true;
+  private readonly sockets: WebSocketRoute[] = [];
   private responseGate = Promise.resolve();
 
   constructor(
@@ -29,16 +30,24 @@ export class Device {
       await this.responseGate;
       await (this.isApiReachable ? route.continue() : route.abort());
     });
+    await this.context.routeWebSocket('**/ws', socket => {
+      this.sockets.push(socket);
+      return this.isApiReachable ? socket.connectToServer() : socket.close();
+    });
   }
 
   /** Starts the app. If it is running, this kills it first. */
   async launch(route = '/') {
     await this.page?.close();
+    this.sockets.length = 0;
     this.page = await this.context.newPage();
     this.page.on('pageerror', error => this.consoleErrors.push(error.stack ?? error.message));
     this.page.on('console', message => {
       // The browser itself logs each refused or aborted request.
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+      if (
+        message.type() === 'error' &&
+        !/^(Failed to load resource|WebSocket connection to)/.test(message.text())
+      ) {
         this.consoleErrors.push(message.text());
       }
     });
@@ -53,6 +62,9 @@ export class Device {
   /** Switches airplane mode. The preview's own files stay reachable. */
   async setOnline(isOnline: boolean) {
     this.setApiReachable(isOnline);
+    if (!isOnline) {
+      await Promise.all(this.sockets.splice(0).map(socket => socket.close()));
+    }
     await this.page.evaluate(value => window.fakeServices.network.setOnline(value), isOnline);
   }
 

@@ -75,6 +75,14 @@ export class TestServer {
     return runServerCommand(this.databaseName, ['admin', ...args]);
   }
 
+  runSql(sql: string) {
+    return promisify(execFile)('psql', [
+      buildEnvironment(this.databaseName).DATABASE_URL,
+      '--command',
+      sql,
+    ]);
+  }
+
   async importFixtures(gradeName: string, csv: string) {
     const file = test.info().outputPath('fixtures.csv');
     await writeFile(file, csv);

@@ -1,53 +1,66 @@
-import { setupListeners } from '@reduxjs/toolkit/query/react';
 import { AppState } from 'react-native';
 
+import { combineUnsubscribes } from './emitter';
 import { runInBackground } from './logging';
 import { watchAssignments } from './matchEventLog/matchDownload';
+import { watchPushes } from './realtime/pushSync';
 import type { Runtime } from './runtime';
 import type { Unsubscribe } from './services/services';
+import { foregroundChanged, networkChanged, serverDataChanged } from './store/connectionSlice';
 import { watchState } from './store/store';
+import { watchWidgetSources } from './widget/widgetSync';
 
 /** Starts the work that runs while the UI is mounted, and returns the function that stops it. */
 export function startBackgroundWork(runtime: Runtime): Unsubscribe {
-  const stopFunctions = [watchNetwork, watchAppState, watchSession, watchAssignments].map(start =>
-    start(runtime),
-  );
-  return () => stopFunctions.forEach(stop => stop());
+  const watchers = [
+    watchNetwork,
+    watchAppState,
+    watchSession,
+    watchAssignments,
+    watchPushes,
+    watchWidgetSources,
+  ];
+  return combineUnsubscribes([
+    runtime.threadSync.start(),
+    ...watchers.map(watch => watch(runtime)),
+  ]);
 }
 
-function resumeNetworkWork({ scheduler }: Runtime): void {
+function resumeNetworkWork({ store, scheduler, socket }: Runtime): void {
+  socket.reconnect();
   scheduler.flushAll();
+  store.dispatch(serverDataChanged());
 }
 
 function watchNetwork(runtime: Runtime): Unsubscribe {
-  return setupListeners(runtime.store.dispatch, (dispatch, { onOnline, onOffline }) =>
-    runtime.services.network.subscribe(isOnline => {
-      dispatch(isOnline ? onOnline() : onOffline());
-      if (isOnline) {
-        resumeNetworkWork(runtime);
-      }
-    }),
-  );
-}
-
-function watchAppState(runtime: Runtime): Unsubscribe {
-  return setupListeners(runtime.store.dispatch, (dispatch, { onFocus, onFocusLost }) => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        dispatch(onFocus());
-        resumeNetworkWork(runtime);
-      } else {
-        dispatch(onFocusLost());
-        runInBackground('flush persisted state', runtime.persistor.flush());
-      }
-    });
-    return () => subscription.remove();
+  let isInitialState = true;
+  return runtime.services.network.subscribe(isOnline => {
+    runtime.store.dispatch(networkChanged(isOnline));
+    if (isOnline && !isInitialState) {
+      resumeNetworkWork(runtime);
+    }
+    isInitialState = false;
   });
 }
 
-function watchSession({ store, scheduler }: Runtime): Unsubscribe {
+function watchAppState(runtime: Runtime): Unsubscribe {
+  // On Android the store outlives the activity, and so can hold an earlier value.
+  runtime.store.dispatch(foregroundChanged(AppState.currentState !== 'background'));
+  const subscription = AppState.addEventListener('change', appState => {
+    runtime.store.dispatch(foregroundChanged(appState === 'active'));
+    if (appState === 'active') {
+      resumeNetworkWork(runtime);
+    } else {
+      runInBackground('flush persisted state', runtime.persistor.flush());
+    }
+  });
+  return () => subscription.remove();
+}
+
+function watchSession({ store, scheduler, socket }: Runtime): Unsubscribe {
   const applyToken = (token: string | null): void => {
     scheduler.setEnabled(token !== null);
+    socket.setToken(token);
   };
   applyToken(store.getState().session.token);
   const unsubscribe = watchState(store, state => state.session.token, applyToken);

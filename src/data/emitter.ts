@@ -14,3 +14,7 @@ export class Emitter<Event = void> {
     this.listeners.forEach(listener => listener(event));
   }
 }
+
+export function combineUnsubscribes(unsubscribes: Unsubscribe[]): Unsubscribe {
+  return () => unsubscribes.forEach(unsubscribe => unsubscribe());
+}

@@ -1,16 +1,23 @@
+import type { NotificationSettings } from '@apiTypes';
 import type { Persistor } from 'redux-persist';
 
 import { MatchLog } from './matchEventLog/matchLog';
 import { uploadNextBatch } from './matchEventLog/matchUpload';
+import { createPostQueue } from './realtime/postQueue';
+import { createPushRegistration } from './realtime/pushSync';
+import { SocketClient } from './realtime/socketClient';
+import { ThreadSync } from './realtime/threadSync';
 import type { Services } from './services/services';
 import { restoreSession } from './session';
 import { type AppStore, loadStore } from './store/store';
+import type { QueuedPost } from './store/threadsSlice';
 import {
   createAnswerQueue,
   createSelectionQueue,
   type QueuedAnswer,
   type QueuedSelection,
 } from './sync/availabilityQueues';
+import { createSettingsQueue } from './sync/settingsQueue';
 import type { SyncSource } from './sync/syncScheduler';
 import { SyncScheduler } from './sync/syncScheduler';
 import type { WriteQueue } from './sync/writeQueue';
@@ -24,9 +31,13 @@ export interface Runtime {
   queues: {
     answers: WriteQueue<QueuedAnswer>;
     selections: WriteQueue<QueuedSelection>;
+    posts: WriteQueue<QueuedPost>;
+    settings: WriteQueue<NotificationSettings>;
   };
   matchLog: MatchLog;
   matchUploads: SyncSource;
+  socket: SocketClient;
+  threadSync: ThreadSync;
 }
 
 const runtimes = new WeakMap<Services, Promise<Runtime>>();
@@ -48,18 +59,27 @@ async function createRuntime(services: Services): Promise<Runtime> {
     loadStore(services),
     MatchLog.openLog(services),
   ]);
-  const dependencies = { services, store, persistor, scheduler: new SyncScheduler() };
+  const scheduler = new SyncScheduler();
+  const socket = new SocketClient(services);
+  const dependencies = { services, store, persistor, scheduler };
   const runtime: Runtime = {
     ...dependencies,
     queues: {
       answers: createAnswerQueue(dependencies),
       selections: createSelectionQueue(dependencies),
+      posts: createPostQueue(dependencies, socket),
+      settings: createSettingsQueue(dependencies),
     },
     matchLog,
-    matchUploads: { sendNext: () => uploadNextBatch(runtime) },
+    matchUploads: { syncNext: () => uploadNextBatch(runtime) },
+    socket,
+    threadSync: new ThreadSync(store, socket, scheduler),
   };
-  runtime.scheduler.addSource(runtime.matchUploads);
-  matchLog.subscribe(() => runtime.scheduler.flushSource(runtime.matchUploads));
+  scheduler.addSource(createPushRegistration(dependencies));
+  scheduler.addSource(runtime.matchUploads);
+  matchLog.subscribe(() => scheduler.flushSource(runtime.matchUploads));
+  // An open socket also shows that the server is reachable again.
+  socket.subscribe(event => event.type === 'open' && scheduler.flushAll());
   await Promise.all([
     restoreSession(runtime),
     ...Object.values(runtime.queues).map(queue => queue.loadItems()),

@@ -3,6 +3,7 @@ import { hasUnsyncedEvents } from '@domain/match/matchState';
 
 import { accountApi } from './api/accountApi';
 import { privateApi } from './api/privateApi';
+import { runInBackground } from './logging';
 import type { Runtime } from './runtime';
 import { sessionCleared, sessionStarted } from './store/sessionSlice';
 import type { AppStore } from './store/store';
@@ -49,10 +50,18 @@ function revokeToken(store: AppStore, token: string | null): void {
   }
 }
 
-async function clearPrivateData({ store, persistor, queues, matchLog }: Runtime): Promise<void> {
+async function clearPrivateData({
+  services,
+  store,
+  persistor,
+  queues,
+  matchLog,
+}: Runtime): Promise<void> {
   store.dispatch(sessionCleared());
   store.dispatch(privateApi.util.resetApiState());
   await Promise.all(Object.values(queues).map(queue => queue.clearItems()));
   await matchLog.deleteMatches(match => !hasUnsyncedEvents(match));
   await persistor.flush();
+  runInBackground('clear widget', services.widget.clearSnapshot());
+  runInBackground('dismiss notifications', services.push.dismissNotifications());
 }

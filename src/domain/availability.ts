@@ -1,4 +1,6 @@
-import type { Answer, Fixture, SquadMember } from '@apiTypes';
+import type { Answer, Fixture, Game, SquadMember } from '@apiTypes';
+
+import { countDaysUntil } from './time';
 
 export const ANSWERS: readonly Answer[] = ['yes', 'no', 'maybe'];
 
@@ -18,4 +20,15 @@ export function countReplies(members: SquadMember[]): Record<Reply, number> {
     counts[member.answer ?? 'noReply'] += 1;
   }
   return counts;
+}
+
+const TO_ANSWER_DAY_COUNT = 14;
+
+export function countGamesToAnswer(games: Game[], nowMs: number): number {
+  return games.filter(
+    ({ answer, fixture }) =>
+      !answer &&
+      isAvailabilityOpen(fixture, nowMs) &&
+      countDaysUntil(fixture.startsAt, nowMs) <= TO_ANSWER_DAY_COUNT,
+  ).length;
 }

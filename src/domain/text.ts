@@ -23,3 +23,9 @@ export function getInitials(name: string): string {
 export function getFirstName(name: string): string {
   return name.split(' ')[0] ?? name;
 }
+
+export function formatOrdinal(number: number): string {
+  const isTeen = Math.floor(number / 10) % 10 === 1;
+  const suffix = isTeen ? undefined : ['th', 'st', 'nd', 'rd'][number % 10];
+  return `${number}${suffix ?? 'th'}`;
+}

@@ -46,3 +46,8 @@ export function formatDeviceTime(timeMs: number, nowMs: number): string {
   const time = dayjs(timeMs);
   return time.format(time.isSame(nowMs, 'day') ? FORMATS.time : FORMATS.dateAndTime);
 }
+
+/** Returns the association's calendar date of a server timestamp, as YYYY-MM-DD. */
+export function getDatePart(timestamp: string): string {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}

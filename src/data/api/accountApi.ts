@@ -37,7 +37,7 @@ export const accountApi = privateApi.injectEndpoints({
     getProfile: build.query<User, void>({ query: () => '/me', providesTags: ['Profile'] }),
     updateProfile: build.mutation<User, ProfileUpdate>({
       query: body => ({ url: '/me', method: 'PATCH', body }),
-      invalidatesTags: ['Profile', 'Availability'],
+      invalidatesTags: ['Profile', 'MyGames'],
     }),
     setPassword: build.mutation<void, PasswordUpdate>({
       query: body => ({ url: '/me/password', method: 'PUT', body }),

@@ -1,4 +1,12 @@
-import type { Availability, AvailabilityRequest, Game, SelectionRequest, Squad } from '@apiTypes';
+import type {
+  Availability,
+  AvailabilityRequest,
+  Game,
+  ReminderRequest,
+  SelectionRequest,
+  Squad,
+  SquadRef,
+} from '@apiTypes';
 
 import { privateApi } from './privateApi';
 
@@ -12,12 +20,11 @@ export const availabilityApi = privateApi.injectEndpoints({
   endpoints: build => ({
     listMyGames: build.query<Game[], void>({
       query: () => '/me/games',
-      providesTags: ['Availability'],
+      providesTags: ['MyGames'],
     }),
     getSquad: build.query<Squad, SquadQuery>({
       query: ({ squadId, fixtureId }) =>
         `/squads/${squadId}${fixtureId ? `?fixtureId=${fixtureId}` : ''}`,
-      providesTags: ['Availability'],
     }),
     setAvailability: build.mutation<Availability, AvailabilityRequest>({
       query: body => ({ url: '/availability', method: 'PUT', body }),
@@ -25,7 +32,14 @@ export const availabilityApi = privateApi.injectEndpoints({
     setSelection: build.mutation<Availability, SelectionRequest>({
       query: body => ({ url: '/selection', method: 'PUT', body }),
     }),
+    remindSquad: build.mutation<void, SquadRef & ReminderRequest>({
+      query: ({ squadId, ...body }) => ({
+        url: `/squads/${squadId}/reminders`,
+        method: 'POST',
+        body,
+      }),
+    }),
   }),
 });
 
-export const { useListMyGamesQuery, useGetSquadQuery } = availabilityApi;
+export const { useListMyGamesQuery, useGetSquadQuery, useRemindSquadMutation } = availabilityApi;

@@ -37,6 +37,4 @@ export const CACHED_API_OPTIONS = {
   baseQuery: sendRequest,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
 };

@@ -2,7 +2,7 @@ import type { Child, ChildRequest } from '@apiTypes';
 
 import { privateApi } from './privateApi';
 
-const invalidatesTags = ['Profile', 'Availability'] as const;
+const invalidatesTags = ['Profile', 'MyGames'] as const;
 
 const childrenApi = privateApi.injectEndpoints({
   endpoints: build => ({

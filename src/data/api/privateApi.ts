@@ -8,6 +8,7 @@ export const privateApi = createApi({
   ...CACHED_API_OPTIONS,
   reducerPath: 'privateApi',
   extractRehydrationInfo: extractPersistedCache,
-  tagTypes: ['Profile', 'Availability', 'Assignments'],
+  // Only queries that every screen subscribes to have a tag; see ConnectionState.revision.
+  tagTypes: ['Profile', 'MyGames'],
   endpoints: () => ({}),
 });

@@ -9,7 +9,6 @@ export const publicApi = createApi({
   ...CACHED_API_OPTIONS,
   reducerPath: 'publicApi',
   extractRehydrationInfo: extractPersistedCache,
-  tagTypes: ['Fixtures'],
   endpoints: build => ({
     listClubs: build.query<Club[], void>({ query: () => '/clubs' }),
     listClubSquads: build.query<ClubSquad[], string>({
@@ -18,15 +17,12 @@ export const publicApi = createApi({
     listGrades: build.query<Grade[], void>({ query: () => '/grades' }),
     listFixtures: build.query<Fixture[], string>({
       query: gradeId => `/fixtures?gradeId=${gradeId}`,
-      providesTags: ['Fixtures'],
     }),
     getFixture: build.query<Fixture, string>({
       query: fixtureId => `/fixtures/${fixtureId}`,
-      providesTags: ['Fixtures'],
     }),
     getLadder: build.query<LadderRow[], string>({
       query: gradeId => `/ladder?gradeId=${gradeId}`,
-      providesTags: ['Fixtures'],
     }),
   }),
 });

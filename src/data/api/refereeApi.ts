@@ -6,7 +6,6 @@ export const refereeApi = privateApi.injectEndpoints({
   endpoints: build => ({
     listRefereeMatches: build.query<Fixture[], void>({
       query: () => '/referee/matches',
-      providesTags: ['Assignments'],
     }),
     // A mutation, so that rosters go to SQLite and not to the query cache.
     downloadMatch: build.mutation<MatchDownload, string>({

@@ -2,7 +2,6 @@ import type { MatchEvent } from '@apiTypes';
 import { hasUnsyncedEvents, type LoggedEvent } from '@domain/match/matchState';
 
 import { isRefusal } from '../api/apiError';
-import { publicApi } from '../api/publicApi';
 import { refereeApi } from '../api/refereeApi';
 import type { Runtime } from '../runtime';
 import { selectSignedInUserId } from '../store/sessionSlice';
@@ -41,7 +40,6 @@ export async function uploadNextBatch({ store, matchLog }: Runtime): Promise<boo
     match,
     stored => stored && { ...stored, events: markSynced(stored.events, batch) },
   );
-  store.dispatch(publicApi.util.invalidateTags(['Fixtures']));
   return true;
 }
 

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@domain/time';
 import { Vibration } from 'react-native';
 import notifee, {
   AlarmType,
@@ -13,7 +14,6 @@ import { Mutex } from '../mutex';
 import type { Alarm, AlarmService } from '../services/services';
 import { ANDROID_NOTIFICATION_STYLE } from './notificationStyle';
 
-const SECOND_MS = 1000;
 /** Alternating off and on durations. A channel accepts only positive values. */
 const VIBRATION_PATTERN_MS = [100, 800, 300, 800, 300, 800];
 

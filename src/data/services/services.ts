@@ -1,3 +1,5 @@
+import type { Push } from '@apiTypes';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -75,13 +77,7 @@ export interface Socket {
   close(): void;
 }
 
-export interface PushNotification {
-  id: string;
-  title: string;
-  body: string;
-  /** The deep link that a tap opens. */
-  link: string;
-}
+export type PushNotification = Push;
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 

@@ -5,7 +5,7 @@ import { sessionCleared } from './sessionSlice';
 
 /** An action that failed after the user moved on. It shows as a banner until dismissed. */
 export interface Notice {
-  kind: 'answer' | 'selection' | 'sharing';
+  kind: 'answer' | 'selection' | 'settings' | 'sharing';
   errorCode: string;
   /** The kick-off of the fixture that the action was for. */
   fixtureStartsAt?: string;

@@ -1,7 +1,8 @@
 import type { User } from '@apiTypes';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { accountApi } from '../api/accountApi';
-import { selectIsSignedIn } from './sessionSlice';
+import { selectIsSignedIn, selectSignedInUserId } from './sessionSlice';
 import type { RootState } from './store';
 
 const selectProfileEntry = accountApi.endpoints.getProfile.select();
@@ -10,10 +11,22 @@ export function selectUser(state: RootState): User | undefined {
   return selectIsSignedIn(state) ? selectProfileEntry(state).data : undefined;
 }
 
-export function selectIsOnline(state: RootState): boolean {
-  return state.publicApi.config.online;
-}
+export const selectUnreadCount = createSelector(
+  [(state: RootState, squadId: string) => state.threads.bySquadId[squadId], selectSignedInUserId],
+  (thread, userId) =>
+    thread && userId !== null
+      ? thread.messages.filter(
+          message =>
+            message.position > thread.readPosition &&
+            !message.deleted &&
+            message.authorUserId !== userId,
+        ).length
+      : 0,
+);
 
-export function selectIsForeground(state: RootState): boolean {
-  return state.publicApi.config.focused;
+export function selectTotalUnreadCount(state: RootState): number {
+  return Object.keys(state.threads.bySquadId).reduce(
+    (total, squadId) => total + selectUnreadCount(state, squadId),
+    0,
+  );
 }

@@ -7,9 +7,11 @@ import { privateApi } from '../api/privateApi';
 import { publicApi } from '../api/publicApi';
 import { logFailure } from '../logging';
 import type { Services, Unsubscribe } from '../services/services';
+import { connectionSlice } from './connectionSlice';
 import { noticesSlice } from './noticesSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice, toPersistedSession } from './sessionSlice';
+import { threadsSlice, toPersistedThreads } from './threadsSlice';
 
 /** A change to the shape of persisted state needs a new version and a `migrate` step. */
 const PERSISTED_STATE_VERSION = 1;
@@ -19,6 +21,8 @@ const rootReducer = combineReducers({
   session: sessionSlice.reducer,
   preferences: preferencesSlice.reducer,
   notices: noticesSlice.reducer,
+  connection: connectionSlice.reducer,
+  threads: threadsSlice.reducer,
   publicApi: publicApi.reducer,
   privateApi: privateApi.reducer,
 });
@@ -35,12 +39,14 @@ export async function loadStore(
     {
       key: 'state',
       version: PERSISTED_STATE_VERSION,
+      blacklist: ['connection'],
       storage: services.storage,
       // After a timeout, redux-persist would overwrite the stored state with the initial one.
       timeout: 0,
       throttle: PERSIST_THROTTLE_MS,
       transforms: [
         createTransform(toPersistedSession, null, { whitelist: ['session'] }),
+        createTransform(toPersistedThreads, null, { whitelist: ['threads'] }),
         createTransform(toPersistedCache, null, { whitelist: ['publicApi', 'privateApi'] }),
       ],
       writeFailHandler: error => logFailure('persist state', error),

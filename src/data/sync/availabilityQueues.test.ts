@@ -42,7 +42,7 @@ it('keeps an answer that was given while the earlier one was being sent', async 
     return HttpResponse.json(body);
   });
 
-  await queue.sendNext();
+  await queue.syncNext();
 
   expect(queue.getItems()).toEqual([buildAnswer({ answer: 'no' })]);
 });
@@ -80,7 +80,7 @@ it.each([
   const { queue } = await createRuntimeWithAnswer();
   stubRoute('put', '/availability', respond);
 
-  await expect(queue.sendNext()).rejects.toBeDefined();
+  await expect(queue.syncNext()).rejects.toBeDefined();
 
   expect(queue.getItems()).toHaveLength(1);
 });
@@ -91,7 +91,7 @@ it('times out after 15 seconds', async () => {
   const handleFailure = jest.fn();
   jest.useFakeTimers();
 
-  queue.sendNext().catch(handleFailure);
+  queue.syncNext().catch(handleFailure);
 
   await jest.advanceTimersByTimeAsync(14_900);
   expect(handleFailure).not.toHaveBeenCalled();
@@ -103,7 +103,7 @@ it('replaces a refused answer with a notice', async () => {
   const { queue, store } = await createRuntimeWithAnswer();
   stubRoute('put', '/availability', () => buildRefusal(409, 'availability_locked'));
 
-  await queue.sendNext();
+  await queue.syncNext();
 
   expect(queue.getItems()).toEqual([]);
   expect(store.getState().notices.items).toMatchObject([{ errorCode: 'availability_locked' }]);

@@ -11,9 +11,8 @@ import type {
 import { getAvailabilityKey } from '@domain/availability';
 
 import { availabilityApi } from '../api/availabilityApi';
-import { privateApi } from '../api/privateApi';
-import { publicApi } from '../api/publicApi';
 import type { Runtime } from '../runtime';
+import { serverDataChanged } from '../store/connectionSlice';
 import { type Notice, noticeAdded } from '../store/noticesSlice';
 import type { AppStore } from '../store/store';
 import { type QueueDependencies, WriteQueue } from './writeQueue';
@@ -110,8 +109,7 @@ function reportStorageFailure(store: AppStore, kind: Notice['kind'], fixture: Fi
 
 function reportRefusal(store: AppStore, notice: Notice): void {
   store.dispatch(noticeAdded(notice));
-  store.dispatch(privateApi.util.invalidateTags(['Profile', 'Availability']));
-  store.dispatch(publicApi.util.invalidateTags(['Fixtures']));
+  store.dispatch(serverDataChanged());
 }
 
 /** Writes the server's reply to the cache before its item leaves the queue, so the UI never reverts. */
@@ -138,5 +136,5 @@ function cacheAvailability(
     );
   }
   // A read that was already in progress can still return the earlier value.
-  store.dispatch(util.invalidateTags(['Availability']));
+  store.dispatch(serverDataChanged());
 }

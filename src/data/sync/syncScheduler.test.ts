@@ -17,7 +17,7 @@ it('doubles the retry delay up to 30 s', async () => {
   const startMs = Date.now();
   const attemptSeconds = [];
   startScheduler({
-    sendNext: () => {
+    syncNext: () => {
       attemptSeconds.push((Date.now() - startMs) / 1000);
       return Promise.reject(networkError);
     },
@@ -30,19 +30,19 @@ it('doubles the retry delay up to 30 s', async () => {
 });
 
 it('flushes one source while another is blocked', async () => {
-  const sendNext = jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
-  startScheduler({ sendNext: () => new Promise(jest.fn()) }, { sendNext });
+  const syncNext = jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false);
+  startScheduler({ syncNext: () => new Promise(jest.fn()) }, { syncNext });
 
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(sendNext).toHaveBeenCalledTimes(2);
+  expect(syncNext).toHaveBeenCalledTimes(2);
 });
 
 it('stops retrying while disabled', async () => {
-  const sendNext = jest.fn().mockRejectedValue(networkError);
-  startScheduler({ sendNext }).setEnabled(false);
+  const syncNext = jest.fn().mockRejectedValue(networkError);
+  startScheduler({ syncNext }).setEnabled(false);
 
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(sendNext).toHaveBeenCalledTimes(1);
+  expect(syncNext).toHaveBeenCalledTimes(1);
 });

@@ -4,8 +4,8 @@ import { logFailure } from '../logging';
 import { computeRetryDelayMs } from './backoff';
 
 export interface SyncSource {
-  /** Sends the oldest unsent work. Resolves to false when there is none, and rejects to be retried. */
-  sendNext(): Promise<boolean>;
+  /** Does the oldest pending work. Resolves to false when there is none, and rejects to be retried. */
+  syncNext(): Promise<boolean>;
 }
 
 interface FlushState {
@@ -59,7 +59,7 @@ export class SyncScheduler {
     while (this.isEnabled && state.isRequested) {
       state.isRequested = false;
       try {
-        const hasSent = await source.sendNext();
+        const hasSent = await source.syncNext();
         state.isRequested ||= hasSent;
         state.failureCount = 0;
       } catch (error) {

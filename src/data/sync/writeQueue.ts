@@ -3,15 +3,11 @@ import type { ErrorBody } from '@apiTypes';
 import { isRefusal } from '../api/apiError';
 import { Emitter } from '../emitter';
 import { Mutex } from '../mutex';
-import type { KeyValueStorage, Services } from '../services/services';
-import type { AppStore } from '../store/store';
+import type { Runtime } from '../runtime';
+import type { KeyValueStorage } from '../services/services';
 import type { SyncScheduler, SyncSource } from './syncScheduler';
 
-export interface QueueDependencies {
-  services: Services;
-  store: AppStore;
-  scheduler: SyncScheduler;
-}
+export type QueueDependencies = Pick<Runtime, 'services' | 'store' | 'persistor' | 'scheduler'>;
 
 export interface QueueDefinition<Item> {
   /** Includes the format version of the stored items. */
@@ -58,7 +54,7 @@ export class WriteQueue<Item> implements SyncSource {
     return this.updateItems(() => []);
   }
 
-  async sendNext(): Promise<boolean> {
+  async syncNext(): Promise<boolean> {
     const item = this.items[0];
     if (item === undefined) {
       return false;

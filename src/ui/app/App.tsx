@@ -14,6 +14,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
+import { UserDataSubscription } from './UserDataSubscription';
 
 interface AppProps {
   services: Services;
@@ -27,6 +28,7 @@ export function App({ services }: AppProps): ReactNode {
           <ErrorBoundary>
             <RuntimeProvider services={services}>
               <ThemedNavigation />
+              <UserDataSubscription />
               <RefereeEffects />
             </RuntimeProvider>
           </ErrorBoundary>

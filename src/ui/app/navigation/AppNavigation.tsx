@@ -6,23 +6,21 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useProfileQuery } from '@ui/shared/hooks/useProfile';
-import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/useRuntime';
+import { useAppDispatch, useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { useTheme } from '@ui/shared/theme/theme';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
-import { linking } from './linking';
+import { getLinkAction, linking } from './linking';
 import { RootStack } from './RootStack';
 import type { StackParamList } from './routes';
 
 export function AppNavigation(): ReactNode {
   const { colors, isDark } = useTheme();
+  const { push } = useRuntime().services;
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<StackParamList>();
   const [routeName, setRouteName] = useState<string>();
   const hasExpired = useAppSelector(state => state.session.hasExpired);
-  // Keeps the profile, and so the user's roles, current on every screen.
-  useProfileQuery();
 
   useEffect(() => {
     // A 401 never interrupts an open match: Sign in opens when the referee leaves it.
@@ -32,6 +30,18 @@ export function AppNavigation(): ReactNode {
       navigation.navigate('SignIn', { hasExpired });
     }
   }, [dispatch, hasExpired, navigation, routeName]);
+
+  const isReady = routeName !== undefined;
+  useEffect(() => {
+    if (isReady) {
+      return push.onOpen(link => {
+        const action = getLinkAction(link);
+        if (action) {
+          navigation.dispatch(action);
+        }
+      });
+    }
+  }, [isReady, navigation, push]);
 
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { MyGamesScreen } from '@ui/features/availability/screens/MyGamesScreen';
 import { FixturesScreen } from '@ui/features/fixtures/screens/FixturesScreen';
 import { MeScreen } from '@ui/features/profile/screens/MeScreen';
-import { useAssignments } from '@ui/features/referee/hooks/useAssignments';
+import { useIsReferee } from '@ui/features/referee/hooks/useAssignments';
 import { RefereeHomeScreen } from '@ui/features/referee/screens/RefereeHomeScreen';
 import { SquadScreen } from '@ui/features/squad/screens/SquadScreen';
 import { useTheme } from '@ui/shared/theme/theme';
@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   const { isWide } = useTheme();
-  const { isReferee } = useAssignments();
+  const isReferee = useIsReferee();
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}

@@ -1,14 +1,19 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { validate as isUuid } from 'uuid';
 
 import type { StackParamList } from './routes';
 
-export const LINK_PREFIX = 'wfsquad://';
+const LINK_PREFIX = 'wfsquad://';
 
-/** Accepts `<screen>` and `<screen>/<UUID>` only, because an ID becomes part of an API path. */
-export function isValidLink(url: string): boolean {
-  const match = /^wfsquad:\/\/[a-z-]+(?:\/(.+))?$/.exec(url);
-  return match !== null && (match[1] === undefined || isUuid(match[1]));
+/** Accepts only a screen name followed by UUIDs, because an ID becomes part of an API path. */
+function isValidLink(url: string): boolean {
+  const [screenName = '', ...ids] = url.slice(LINK_PREFIX.length).split('/');
+  return url.startsWith(LINK_PREFIX) && /^[a-z-]+$/.test(screenName) && ids.every(isUuid);
 }
 
 export const linking: LinkingOptions<StackParamList> = {
@@ -17,8 +22,25 @@ export const linking: LinkingOptions<StackParamList> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Fixtures: 'fixtures', MyGames: 'my-games', Squad: 'squad', Me: 'me' } },
+      Tabs: {
+        screens: {
+          Fixtures: 'fixtures',
+          MyGames: 'my-games',
+          Squad: 'squad/:squadId?/:fixtureId?',
+          Referee: 'referee',
+          Me: 'me',
+        },
+      },
       FixtureDetail: 'fixtures/:fixtureId',
+      Thread: 'threads/:squadId',
     },
   },
 };
+
+/** Returns the action that opens a deep link, or undefined for an invalid one. */
+export function getLinkAction(url: string): NavigationAction | undefined {
+  const state = isValidLink(url)
+    ? getStateFromPath(url.slice(LINK_PREFIX.length), linking.config)
+    : undefined;
+  return state && getActionFromState(state, linking.config);
+}

@@ -7,7 +7,7 @@ import type {
 export type TabParamList = {
   Fixtures: undefined;
   MyGames: undefined;
-  Squad: undefined;
+  Squad: { squadId?: string; fixtureId?: string } | undefined;
   Referee: undefined;
   Me: undefined;
 };
@@ -28,6 +28,10 @@ export type StackParamList = {
   Child: { childId: string } | undefined;
   Appearance: undefined;
   Privacy: undefined;
+  Notifications: undefined;
+  Calendar: undefined;
+  Thread: { squadId: string };
+  SquadProfile: { gradeId: string; squadId: string };
   Match: { fixtureId: string };
 };
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -61,6 +62,33 @@ export function ListRow({
     >
       <RowContent trailing={<Icon name="chevron-right" color="textSecondary" />} {...content} />
     </Touchable>
+  );
+}
+
+/** A row that names its action: beside the text or, with large text, below it. */
+export function ActionRow({
+  actionLabel,
+  subtitle,
+  ...rowProps
+}: RowContentProps & { subtitle: string; actionLabel: string; onPress: () => void }): ReactNode {
+  const { isLargeText } = useTheme();
+  const action = (
+    <AppText variant="labelMedium" color="primary">
+      {actionLabel}
+    </AppText>
+  );
+  return (
+    <ListRow
+      {...rowProps}
+      accessibilityLabel={`${actionLabel}: ${rowProps.title}, ${subtitle}`}
+      subtitle={
+        <>
+          <AppText variant="caption">{subtitle}</AppText>
+          {isLargeText && action}
+        </>
+      }
+      trailing={!isLargeText && action}
+    />
   );
 }
 

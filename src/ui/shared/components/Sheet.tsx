@@ -5,8 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../theme/theme';
-import { createStylesHook } from '../theme/theme';
+import { createStylesHook, useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -75,7 +74,11 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
           {header && isHeaderPinned && (
             <View style={[styles.content, styles.pinnedHeader]}>{header}</View>
           )}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {!isHeaderPinned && header}
             {children}
           </ScrollView>

@@ -1,4 +1,5 @@
-import { selectIsForeground } from '@data/store/selectors';
+import { selectIsForeground } from '@data/store/connectionSlice';
+import {} from '@data/store/selectors';
 import { useIsFocused } from '@react-navigation/native';
 
 import { useAppSelector } from './useRuntime';

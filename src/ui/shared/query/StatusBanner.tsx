@@ -1,5 +1,6 @@
+import { selectIsOnline } from '@data/store/connectionSlice';
 import { noticeDismissed } from '@data/store/noticesSlice';
-import { selectIsOnline } from '@data/store/selectors';
+import {} from '@data/store/selectors';
 import { formatDeviceTime, formatTimestamp } from '@domain/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -9,7 +9,8 @@ import { useAction } from '@ui/shared/hooks/useAction';
 import { useProfileQuery } from '@ui/shared/hooks/useProfile';
 import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import { useRefetchOnReturn } from '@ui/shared/query/queryState';
+import {} from '@ui/shared/query/queryState';
+import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +35,7 @@ export function MemberGate({
   const navigation = useAppNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const profileQuery = useProfileQuery();
-  useRefetchOnReturn([profileQuery]);
+  useRevalidation([profileQuery]);
 
   if (!isSignedIn) {
     return (

@@ -1,9 +1,13 @@
+import { countGamesToAnswer } from '@domain/availability';
 import { MemberGate } from '@ui/features/auth/components/MemberGate';
+import { Badge } from '@ui/shared/components/Badge';
 import { TabScreen } from '@ui/shared/components/Screen';
 import { AgendaSkeleton } from '@ui/shared/components/Skeleton';
+import { useNow } from '@ui/shared/hooks/useNow';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import { useRefetchOnReturn } from '@ui/shared/query/queryState';
+import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
+import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +17,17 @@ import { useMyGames } from '../hooks/useMyGames';
 export function MyGamesScreen(): ReactNode {
   const { t } = useTranslation();
   const gamesQuery = useMyGames();
-  useRefetchOnReturn([gamesQuery]);
+  const toAnswerCount = countGamesToAnswer(gamesQuery.currentData ?? [], useNow());
+  useRevalidation([gamesQuery]);
   return (
-    <TabScreen title={t('common.tabs.MyGames')}>
+    <TabScreen
+      title={t('common.tabs.MyGames')}
+      accessory={
+        toAnswerCount > 0 && (
+          <Badge tone="warning" label={t('availability.toAnswer', { count: toAnswerCount })} />
+        )
+      }
+    >
       <StatusBanner queries={[gamesQuery]} />
       <MemberGate
         icon="calendar-check"

@@ -5,8 +5,9 @@ import { ListSkeleton } from '@ui/shared/components/Skeleton';
 import { useProfileQuery } from '@ui/shared/hooks/useProfile';
 import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import { useRefetchOnReturn } from '@ui/shared/query/queryState';
+import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
+import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,7 @@ export function MeScreen(): ReactNode {
   const { t } = useTranslation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const profileQuery = useProfileQuery();
-  useRefetchOnReturn([profileQuery]);
+  useRevalidation([profileQuery]);
   return (
     <TabScreen title={t('common.tabs.Me')}>
       <StatusBanner queries={[profileQuery]} />

@@ -24,7 +24,7 @@ interface Assignments {
 export function useAssignments(): Assignments {
   const user = useUser();
   const matches = useLocalMatches();
-  const isReferee = matches.length > 0 || user?.roles.includes('referee') === true;
+  const isReferee = useIsReferee();
   const query = useListRefereeMatchesQuery(user && isReferee ? undefined : skipToken);
   const notDownloaded = (query.currentData ?? []).filter(
     ({ id }) => !matches.some(match => match.fixture.id === id),
@@ -38,4 +38,9 @@ export function useAssignments(): Assignments {
     query,
     assignments: assignments.sort((a, b) => compareKickOffs(a.fixture, b.fixture)),
   };
+}
+
+export function useIsReferee(): boolean {
+  const hasRole = useUser()?.roles.includes('referee') === true;
+  return useLocalMatches().length > 0 || hasRole;
 }

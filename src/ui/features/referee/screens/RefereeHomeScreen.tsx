@@ -6,8 +6,9 @@ import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
 import { SectionedList } from '@ui/shared/components/SectionedList';
 import { AgendaSkeleton } from '@ui/shared/components/Skeleton';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import { useRefetchOnReturn } from '@ui/shared/query/queryState';
+import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
+import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
@@ -40,7 +41,7 @@ function getSectionIndex(assignment: Assignment): number {
 export function RefereeHomeScreen(): ReactNode {
   const { query, assignments } = useAssignments();
   const browseFixtures = useBrowseFixturesAction();
-  useRefetchOnReturn([query]);
+  useRevalidation([query]);
   const currentMatches = assignments.flatMap(({ match }) =>
     match && isInProgress(match) ? match : [],
   );

@@ -6,6 +6,7 @@ import { Row } from '@ui/shared/components/Stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RemindButton } from './RemindButton';
 import { ReplyCounts } from './ReplyCounts';
 
 export function ConvenorSummary({ squad, fixture }: { squad: Squad; fixture: Fixture }): ReactNode {
@@ -24,6 +25,7 @@ export function ConvenorSummary({ squad, fixture }: { squad: Squad; fixture: Fix
           <Badge tone="positive" icon="check-circle" label={t('squad.enoughPlayers')} />
         )}
       </Row>
+      <RemindButton key={fixture.id} squad={squad} fixture={fixture} />
     </>
   );
 }

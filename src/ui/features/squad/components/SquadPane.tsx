@@ -6,20 +6,29 @@ import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { ListSkeleton, RowsSkeleton } from '@ui/shared/components/Skeleton';
 import { Column } from '@ui/shared/components/Stack';
 import { QueryContent, QueryFallback } from '@ui/shared/query/QueryContent';
-import { useRefetchOnReturn } from '@ui/shared/query/queryState';
+import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useRevalidation } from '@ui/shared/query/useRevalidation';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import { ConvenorSummary } from './ConvenorSummary';
 import { GamePicker } from './GamePicker';
 import { MemberList } from './MemberList';
 
+interface SquadPaneProps extends PropsWithChildren {
+  userSquad: UserSquad;
+  /** Defaults to the next game. */
+  fixtureId?: string;
+  onSelectFixture: (fixtureId: string) => void;
+}
+
 /** A squad's members with their answers for one game, below `children`. */
 export function SquadPane({
   userSquad,
+  fixtureId,
+  onSelectFixture,
   children,
-}: PropsWithChildren<{ userSquad: UserSquad }>): ReactNode {
-  const [fixtureId, setFixtureId] = useState<string>();
+}: SquadPaneProps): ReactNode {
   const nextGameQuery = useGetSquadQuery({ squadId: userSquad.id });
   const laterFixture = nextGameQuery.currentData?.upcomingFixtures
     .slice(1)
@@ -28,7 +37,7 @@ export function SquadPane({
     laterFixture ? { squadId: userSquad.id, fixtureId } : skipToken,
   );
   const queries = [nextGameQuery, laterGameQuery];
-  useRefetchOnReturn(queries);
+  useRevalidation(queries);
   return (
     <Column fill>
       <StatusBanner queries={queries} />
@@ -42,7 +51,7 @@ export function SquadPane({
                 <GamePicker
                   squad={nextGameSquad}
                   fixture={laterFixture ?? nextGameSquad.fixture}
-                  onChange={setFixtureId}
+                  onChange={onSelectFixture}
                 />
                 {userSquad.isConvenor && squad?.fixture && (
                   <ConvenorSummary squad={squad} fixture={squad.fixture} />

@@ -7,6 +7,7 @@ export const availability = {
   waiting: 'Waiting to send',
   picked: 'Picked',
   you: 'You',
+  toAnswer: '{{count}} to answer',
   nextGame: 'Next game',
   tomorrow: 'Tomorrow',
   inDays: 'In {{dayCount}} days',

@@ -19,6 +19,7 @@ export const common = {
   notice: {
     answer: "Your answer for {{date}} wasn't saved. {{reason}}",
     selection: "Your pick for {{date}} wasn't saved. {{reason}}",
+    settings: "Your notification settings weren't saved. {{reason}}",
     sharing: "That didn't open. {{reason}}",
   },
   tabs: { Fixtures: 'Fixtures', MyGames: 'My Games', Squad: 'Squad', Referee: 'Referee', Me: 'Me' },

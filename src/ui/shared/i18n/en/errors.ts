@@ -18,6 +18,7 @@ export const errors = {
   no_app: 'This device has no app for it.',
   not_found: "That's no longer available.",
   rate_limited: 'Too many attempts. Please wait a while and try again.',
+  reminder_too_soon: 'A reminder was already sent in the last 12 hours.',
   storage_failed: "This device couldn't save that. Free up some space and try again.",
   unauthenticated: 'Please sign in again.',
   unknown: 'Something went wrong at our end. Please try again.',

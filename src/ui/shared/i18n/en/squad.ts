@@ -9,5 +9,9 @@ export const squad = {
   pickSquad: 'Pick squad · {{pickedCount}}',
   pickedCount: '{{pickedCount}} picked',
   pick: 'Pick {{name}}',
+  remind_one: 'Remind {{count}} player',
+  remind_other: 'Remind {{count}} players',
+  reminded: 'Reminder sent {{time}}.',
+  remindedRecently: 'Reminder sent {{time}}. You can send another after 12 hours.',
   call: 'Call {{name}}',
 };

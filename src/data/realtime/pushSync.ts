@@ -1,0 +1,43 @@
+import { notificationApi } from '../api/notificationApi';
+import { combineUnsubscribes } from '../emitter';
+import { runInBackground } from '../logging';
+import type { Runtime } from '../runtime';
+import type { Unsubscribe } from '../services/services';
+import { serverDataChanged } from '../store/connectionSlice';
+import type { SyncSource } from '../sync/syncScheduler';
+import type { QueueDependencies } from '../sync/writeQueue';
+
+/** Registers this installation's push token once for each session. */
+export function createPushRegistration({ services, store }: QueueDependencies): SyncSource {
+  let registeredSessionToken: string | null = null;
+  return {
+    async syncNext() {
+      const sessionToken = store.getState().session.token;
+      if (sessionToken === registeredSessionToken) {
+        return false;
+      }
+      const token = await services.push.register();
+      await store
+        .dispatch(notificationApi.endpoints.registerPushToken.initiate({ token }, { track: false }))
+        .unwrap();
+      registeredSessionToken = sessionToken;
+      return true;
+    },
+  };
+}
+
+/** Passes each push frame to the PushService, and refetches what a push can be about. */
+export function watchPushes({ services, store, socket, threadSync }: Runtime): Unsubscribe {
+  return combineUnsubscribes([
+    socket.subscribe(event => {
+      if (event.type === 'push' && !threadSync.isLinkVisible(event.payload.link)) {
+        runInBackground('show notification', services.push.receiveNotification(event.payload));
+      }
+    }),
+    services.push.onMessage(({ link }) => {
+      if (!link.includes('/threads/')) {
+        store.dispatch(serverDataChanged());
+      }
+    }),
+  ]);
+}

@@ -1,0 +1,8 @@
+import { getLinkAction } from './linking';
+
+it.each(['wfsquad://fixtures/..%2Fme', 'wfsquad://squad?squadId=1', 'https://example.org/me'])(
+  'ignores the link %s',
+  link => {
+    expect(getLinkAction(link)).toBeUndefined();
+  },
+);

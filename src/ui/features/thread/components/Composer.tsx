@@ -1,0 +1,107 @@
+import type { RootState } from '@data/store/store';
+import { draftSaved } from '@data/store/threadsSlice';
+import { MAX_MESSAGE_LENGTH } from '@domain/messages';
+import { countCodePoints } from '@domain/text';
+import { AppText } from '@ui/shared/components/AppText';
+import { IconButton } from '@ui/shared/components/IconButton';
+import { Column, Row } from '@ui/shared/components/Stack';
+import { FieldError } from '@ui/shared/forms/TextField';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
+import { createStylesHook, useTheme } from '@ui/shared/theme/theme';
+import { getTextStyle, RADIUS, SPACING, TOUCH_TARGET } from '@ui/shared/theme/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { v4 as createUuid } from 'uuid';
+
+const COUNTER_THRESHOLD = 900;
+
+export function Composer({
+  squadId,
+  onPosted,
+}: {
+  squadId: string;
+  onPosted: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { queues, store } = useRuntime();
+  const selectDraft = (state: RootState): string => state.threads.drafts[squadId] ?? '';
+  const draft = useAppSelector(selectDraft);
+  const setDraft = (text: string): void => void store.dispatch(draftSaved({ squadId, text }));
+  const length = countCodePoints(draft.trim());
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+
+  const post = useAction(async () => {
+    await queues.posts.enqueueItem({ squadId, clientId: createUuid(), text: draft.trim() });
+    // Keeps anything that was typed while the post was being stored.
+    setDraft(selectDraft(store.getState()).slice(draft.length));
+    onPosted();
+  });
+  return (
+    <Column gap="xs" style={[styles.composer, { paddingBottom: insets.bottom + SPACING.sm }]}>
+      <FieldError message={post.errorText} />
+      {length >= COUNTER_THRESHOLD && (
+        <AppText variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} align="right">
+          {t(isTooLong ? 'thread.tooLong' : 'thread.counter', { length })}
+        </AppText>
+      )}
+      <Row align="flex-end">
+        <TextInput
+          aria-label={t('thread.placeholder')}
+          placeholder={t('thread.placeholder')}
+          placeholderTextColor={colors.textSecondary}
+          value={draft}
+          onChangeText={setDraft}
+          multiline
+          allowFontScaling={false}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          cursorColor={colors.primary}
+          style={styles.input}
+        />
+        <IconButton
+          icon="send"
+          label={t('thread.send')}
+          color="onPrimary"
+          isDisabled={length === 0 || isTooLong}
+          onPress={post.run}
+          style={styles.send}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, textScale }) => ({
+  composer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  input: {
+    ...getTextStyle('body', textScale),
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET.comfortable,
+    maxHeight: 148,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 13,
+    paddingBottom: 13,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: TOUCH_TARGET.comfortable / 2,
+    color: colors.text,
+  },
+  send: {
+    width: TOUCH_TARGET.comfortable,
+    height: TOUCH_TARGET.comfortable,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,160 @@
+import type { Message, UserSquad } from '@apiTypes';
+import { selectUnreadCount } from '@data/store/selectors';
+import { selectSignedInUserId } from '@data/store/sessionSlice';
+import type { CachedThread } from '@data/store/threadsSlice';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { Button } from '@ui/shared/components/Button';
+import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
+import { Column } from '@ui/shared/components/Stack';
+import { FieldError } from '@ui/shared/forms/TextField';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { useIsVisible } from '@ui/shared/hooks/useIsVisible';
+import { useAppSelector, useQueueItems, useRuntime } from '@ui/shared/hooks/useRuntime';
+import { RADIUS, SPACING } from '@ui/shared/theme/tokens';
+import type { RefObject } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { buildThreadRows, type ThreadRow } from '../threadRows';
+import { DaySeparator } from './DaySeparator';
+import { DeleteMessageSheet } from './DeleteMessageSheet';
+import { MessageRow, QueuedPostRow } from './MessageRow';
+
+/** Within this distance of the end, the reader counts as being at the newest message. */
+const END_TOLERANCE = 120;
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  userSquad: UserSquad;
+  thread: CachedThread;
+  listRef: RefObject<FlashListRef<ThreadRow> | null>;
+}
+
+export function MessageList({
+  userSquad: { id: squadId, isConvenor },
+  thread,
+  listRef,
+}: MessageListProps): ReactNode {
+  const { t } = useTranslation();
+  const { queues, threadSync } = useRuntime();
+  const userId = useAppSelector(selectSignedInUserId);
+  const unreadCount = useAppSelector(state => selectUnreadCount(state, squadId));
+  const queuedPosts = useQueueItems(queues.posts);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [messageToDelete, setMessageToDelete] = useState<Message>();
+  const olderPage = useAction(() => threadSync.loadOlderPage(squadId));
+  const rows = useMemo(
+    () =>
+      buildThreadRows(
+        thread.messages,
+        queuedPosts.filter(post => post.squadId === squadId),
+        userId,
+      ),
+    [queuedPosts, squadId, thread.messages, userId],
+  );
+
+  const lastPosition = thread.messages.at(-1)?.position ?? 0;
+  const shouldMarkRead = useIsVisible() && isAtEnd && lastPosition > thread.readPosition;
+  useEffect(() => {
+    if (shouldMarkRead) {
+      threadSync.markRead(squadId, lastPosition);
+    }
+  }, [lastPosition, shouldMarkRead, squadId, threadSync]);
+
+  const renderRow: ListRenderItem<ThreadRow> = useCallback(
+    ({ item: row }) =>
+      row.kind === 'queued' ? (
+        <QueuedPostRow post={row.post} />
+      ) : (
+        <>
+          {row.startsDay && <DaySeparator timestamp={row.message.createdAt} />}
+          <MessageRow
+            message={row.message}
+            isOwn={row.message.authorUserId === userId}
+            startsGroup={row.startsGroup}
+            endsGroup={row.endsGroup}
+            onDelete={isConvenor ? setMessageToDelete : undefined}
+          />
+        </>
+      ),
+    [isConvenor, userId],
+  );
+  const scrollToEnd = (): void => void listRef.current?.scrollToEnd({ animated: false });
+
+  if (rows.length === 0) {
+    return (
+      <ScreenPlaceholder
+        icon="forum"
+        title={t('thread.emptyTitle')}
+        message={t('thread.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <Column fill>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => row.key}
+        tabIndex={0}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        // Opening the keyboard shortens the list.
+        onLayout={isAtEnd ? scrollToEnd : undefined}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+          setIsAtEnd(
+            contentSize.height - layoutMeasurement.height - contentOffset.y < END_TOLERANCE,
+          )
+        }
+        onStartReached={thread.hasOlder ? olderPage.run : undefined}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={
+          thread.hasOlder ? (
+            <>
+              <Button
+                label={t('thread.loadOlder')}
+                variant="text"
+                isBusy={olderPage.isRunning}
+                onPress={olderPage.run}
+              />
+              <FieldError message={olderPage.errorText} />
+            </>
+          ) : null
+        }
+      />
+      {!isAtEnd && unreadCount > 0 && (
+        <Button
+          label={t('thread.newMessages', { count: unreadCount })}
+          icon="arrow-down"
+          isCompact
+          onPress={scrollToEnd}
+          style={styles.newMessages}
+        />
+      )}
+      {messageToDelete && (
+        <DeleteMessageSheet
+          message={messageToDelete}
+          onClose={() => setMessageToDelete(undefined)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  newMessages: {
+    position: 'absolute',
+    bottom: SPACING.md,
+    alignSelf: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});
