@@ -1,0 +1,2 @@
+// Package faults tests the production binary against outages that a TCP proxy causes.
+package faults
