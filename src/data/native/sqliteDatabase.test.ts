@@ -18,8 +18,11 @@ beforeEach(async () => {
 
   function executeStatement({ sql, params }: Batch['executes'][number]) {
     const rows: unknown[] = [];
+    // The Android module binds null as an empty string, except in these three statements.
+    const isTyped = /^\s*(INSERT|UPDATE|DELETE)\s/i.test(sql);
+    const values = isTyped ? params : params.map(value => String(value ?? ''));
     try {
-      engine.each(sql, params, row => rows.push(row), jest.fn());
+      engine.each(sql, values, row => rows.push(row), jest.fn());
       return { type: 'success', result: { rows } };
     } catch (error) {
       return { type: 'error', result: { message: String(error) } };
@@ -46,6 +49,18 @@ describe('openSqliteDatabase', () => {
     await database.executeTransaction([CREATE_TABLE, INSERT_EVENT]);
 
     expect(await database.queryRows(SELECT_EVENTS)).toEqual([{ id: 'event-1' }]);
+  });
+
+  it('stores a null parameter of REPLACE as NULL', async () => {
+    const database = await openSqliteDatabase();
+
+    await database.executeTransaction([
+      { sql: 'CREATE TABLE matches (refusal_code TEXT)' },
+      { sql: 'REPLACE INTO matches VALUES (?)', parameters: [null] },
+    ]);
+
+    const rows = await database.queryRows({ sql: 'SELECT * FROM matches' });
+    expect(rows).toEqual([{ refusal_code: null }]);
   });
 
   it('rolls back and rejects when a statement fails', async () => {

@@ -31,7 +31,7 @@ export async function openSqliteDatabase(): Promise<SqlDatabase> {
         transaction => {
           for (const { sql, parameters } of statements) {
             // In callback mode this only queues the statement, and returns no promise.
-            void transaction.executeSql(sql, parameters);
+            void transaction.executeSql(expandReplaceAlias(sql), parameters);
           }
         },
         error => reject(convertToError(error)),
@@ -43,6 +43,11 @@ export async function openSqliteDatabase(): Promise<SqlDatabase> {
   // SQLite refuses this pragma inside a transaction, and database.executeSql opens none.
   await queryRows({ sql: 'PRAGMA synchronous = FULL' });
   return { queryRows, executeTransaction };
+}
+
+/** On Android, the library binds null as '' unless `sql` starts with INSERT, UPDATE or DELETE. */
+function expandReplaceAlias(sql: string): string {
+  return sql.replace(/^\s*REPLACE\b/i, 'INSERT OR REPLACE');
 }
 
 /** The library reports a failed statement as a plain object. */
