@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import { registerBackgroundRefresh } from './backgroundRefresh';
@@ -17,7 +18,12 @@ async function runHeadlessTask({ timeout }: { timeout: boolean }): Promise<void>
   await task?.({ taskId: TASK_ID, timeout });
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  AppState.currentState = 'background';
+  jest.mocked(AppState.addEventListener).mockReturnValue({ remove: jest.fn() });
+});
 
 describe('registerBackgroundRefresh', () => {
   it('finishes a fetch event after the refresh completes', async () => {
@@ -31,6 +37,31 @@ describe('registerBackgroundRefresh', () => {
     jest.mocked(BackgroundFetch.configure).mock.lastCall?.[1](TASK_ID);
 
     await waitFor(() => expect(completedSteps).toEqual(['refresh', 'finish']));
+  });
+
+  it.each([
+    { os: 'ios', appState: 'background', expectedCount: 1 },
+    { os: 'android', appState: 'active', expectedCount: 1 },
+    { os: 'android', appState: 'background', expectedCount: 0 },
+  ] as const)(
+    'configures $expectedCount times when $os starts in state $appState',
+    ({ os, appState, expectedCount }) => {
+      jest.replaceProperty(Platform, 'OS', os);
+      AppState.currentState = appState;
+
+      registerBackgroundRefresh(jest.fn());
+
+      expect(BackgroundFetch.configure).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it('configures on Android when the app becomes active', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    registerBackgroundRefresh(jest.fn());
+
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
   });
 
   it('refreshes in the headless task', async () => {

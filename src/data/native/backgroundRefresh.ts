@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import { logFailure, runInBackground } from '../logging';
@@ -26,6 +27,21 @@ export function registerBackgroundRefresh(refresh: () => Promise<void>): void {
     }
   });
 
+  // iOS has no headless task, so a background launch needs configure to receive its event.
+  if (Platform.OS === 'ios' || AppState.currentState === 'active') {
+    configureFetch(runTask);
+    return;
+  }
+  // On Android, configure cancels the running job, so a headless start must not call it.
+  const subscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      subscription.remove();
+      configureFetch(runTask);
+    }
+  });
+}
+
+function configureFetch(runTask: (taskId: string) => Promise<void>): void {
   // On iOS, configure rejects when the user has turned off Background App Refresh.
   runInBackground(
     'BackgroundFetch.configure',
