@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import notifee, { AndroidNotificationSetting } from 'react-native-notify-kit';
 
 import type { Alarm } from '../services/services';
@@ -47,6 +48,15 @@ describe('createAlarmService', () => {
     ]);
 
     expect([...triggerTimesById.keys()]).toEqual(['second-half']);
+  });
+
+  it('escapes HTML on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await createAlarmService().replaceAlarms([{ ...buildAlarm('card'), body: 'Ash <A> v Birch' }]);
+
+    const notification = jest.mocked(notifee.createTriggerNotification).mock.lastCall?.[0];
+    expect(notification?.body).toBe('Ash &lt;A> v Birch');
   });
 
   it.each([

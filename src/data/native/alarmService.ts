@@ -12,7 +12,7 @@ import notifee, {
 
 import { Mutex } from '../mutex';
 import type { Alarm, AlarmService } from '../services/services';
-import { ANDROID_NOTIFICATION_STYLE } from './notificationStyle';
+import { ANDROID_NOTIFICATION_STYLE, escapeText } from './notificationStyle';
 
 /** Alternating off and on durations. A channel accepts only positive values. */
 const VIBRATION_PATTERN_MS = [100, 800, 300, 800, 300, 800];
@@ -52,8 +52,8 @@ async function scheduleAlarm({ id, title, body, delayMs }: Alarm): Promise<void>
   await notifee.createTriggerNotification(
     {
       id,
-      title,
-      body,
+      title: escapeText(title),
+      body: escapeText(body),
       android: {
         ...ANDROID_NOTIFICATION_STYLE,
         channelId: CHANNEL.id,

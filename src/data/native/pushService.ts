@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import notifee, {
   type AndroidChannel,
   AndroidImportance,
@@ -11,7 +10,7 @@ import { Emitter } from '../emitter';
 import { Mutex } from '../mutex';
 import type { KeyValueStorage, PushNotification, PushService } from '../services/services';
 import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
-import { ANDROID_NOTIFICATION_STYLE } from './notificationStyle';
+import { ANDROID_NOTIFICATION_STYLE, escapeText } from './notificationStyle';
 import { createTapData, observeNotificationTaps } from './notificationTaps';
 
 const TOKEN_KEY = 'installationPushToken';
@@ -74,12 +73,4 @@ async function displayNotification({ id, title, body, link }: PushNotification):
     },
     ios: { sound: 'default' },
   });
-}
-
-/** On Android, the library parses a notification's title and body as HTML. */
-function escapeText(text: string): string {
-  if (Platform.OS !== 'android') {
-    return text;
-  }
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
 }
