@@ -6,7 +6,6 @@ import notifee, {
   type AndroidChannel,
   AndroidImportance,
   AndroidNotificationSetting,
-  AndroidVisibility,
   TriggerType,
 } from 'react-native-notify-kit';
 
@@ -58,7 +57,6 @@ async function scheduleAlarm({ id, title, body, delayMs }: Alarm): Promise<void>
         ...ANDROID_NOTIFICATION_STYLE,
         channelId: CHANNEL.id,
         category: AndroidCategory.ALARM,
-        visibility: AndroidVisibility.PUBLIC,
         // Android 7 has no channels, and reads these three from the notification.
         importance: AndroidImportance.HIGH,
         sound: 'default',
