@@ -4,12 +4,12 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
+import { runBackgroundSync } from './src/data/backgroundSync';
 import { registerBackgroundRefresh } from './src/data/native/backgroundRefresh';
 import { createNativeServices } from './src/data/native/nativeServices';
-import { refreshWidget } from './src/data/widget/widgetSync';
 import { App } from './src/ui/app/App';
 
 const services = createNativeServices();
 
-registerBackgroundRefresh(() => refreshWidget(services));
+registerBackgroundRefresh(() => runBackgroundSync(services));
 AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 600_000 },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',

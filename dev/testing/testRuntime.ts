@@ -1,6 +1,6 @@
-import { startBackgroundWork } from '@data/backgroundWork';
 import { loadRuntime, type Runtime } from '@data/runtime';
 import { startSession } from '@data/session';
+import { startWatchers } from '@data/watchers';
 
 import { createFakeServices } from '../fakes/fakeServices';
 import { createMemoryStorage } from '../fakes/memoryStorage';
@@ -19,7 +19,7 @@ export function createTestServices() {
   return { ...services, socketServer, openSocket: socketServer.openSocket };
 }
 
-/** Loads a signed-in Runtime whose background work has not started. */
+/** Loads a signed-in Runtime whose watchers have not started. */
 export async function createSignedInRuntime(user = buildUser()) {
   const services = createTestServices();
   const runtime = await loadRuntime(services);
@@ -28,9 +28,9 @@ export async function createSignedInRuntime(user = buildUser()) {
   return { ...runtime, services };
 }
 
-/** Starts the background work until the test ends. */
+/** Starts the watchers until the test ends. */
 export function startRuntime(runtime: Runtime) {
-  cleanups.push(startBackgroundWork(runtime));
+  cleanups.push(startWatchers(runtime));
 }
 
 /** Loads a second Runtime from the storage of the first, as after a kill. */

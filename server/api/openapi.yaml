@@ -10,7 +10,7 @@ info:
 
     `GET /ws` opens the WebSocket, with the subprotocols `wfsquad.v1` and `bearer.<token>`. A frame
     is `{type, payload}` of at most 16 KB. `ClientFrames` and `ServerFrames` give the payload of
-    each type. The server closes a socket that sends nothing for 75 seconds.
+    each type. The server closes a socket that sends no frame or pong for 75 seconds.
 security:
   - sessionToken: []
 paths:
@@ -437,7 +437,7 @@ paths:
   /squads/{id}/messages:
     get:
       operationId: listMessages
-      summary: Get the 50 messages before a position, or the latest 50
+      summary: Get the 25 messages before a position, or the latest 25
       description: >-
         Refusals: `membership_not_approved`, `forbidden`.
       parameters:
@@ -890,14 +890,22 @@ components:
         name: { type: string }
         playersPerSide: { type: integer }
         fixture:
-          allOf: [{ $ref: '#/components/schemas/Fixture' }]
+          allOf: [{ $ref: '#/components/schemas/SquadFixture' }]
           description: The game that the answers are for. Absent when none is scheduled.
-        upcomingFixtures: { type: array, items: { $ref: '#/components/schemas/Fixture' } }
+        upcomingFixtures: { type: array, items: { $ref: '#/components/schemas/SquadFixture' } }
         members: { type: array, items: { $ref: '#/components/schemas/SquadMember' } }
         lastReminderAt:
           type: string
           format: date-time
           description: When a convenor last sent a reminder for `fixture`.
+    SquadFixture:
+      type: object
+      required: [id, startsAt, status, opponentName]
+      properties:
+        id: { type: string, format: uuid }
+        startsAt: { type: string, format: date-time }
+        status: { $ref: '#/components/schemas/FixtureStatus' }
+        opponentName: { type: string }
     SquadMember:
       type: object
       required: [person, isConvenor, selected]
@@ -1033,6 +1041,10 @@ components:
           type: array
           items: { $ref: '#/components/schemas/MatchEvent' }
           x-oapi-codegen-extra-tags: { binding: 'min=1,max=200,dive' }
+        fixtureStartsAt:
+          type: string
+          format: date-time
+          description: The kick-off that the referee saw.
     RosterPlayer:
       type: object
       required: [person, selected]

@@ -49,6 +49,7 @@ func newWorkload(t *testing.T) *workload {
 		w.players = append(w.players, env.CreatePlayer(fmt.Sprint("Player ", index), "Ash"))
 	}
 	env.UpdateFirstFixture("--referee", w.players[0].Email)
+	env.DiscardNotifications()
 	var err error
 	w.fixtures, err = env.Competition.ListFixtures(t.Context(), env.FindSquad("Ash").GradeID)
 	require.NoError(t, err)

@@ -1,6 +1,7 @@
 import type { NotificationSettings } from '@apiTypes';
 import type { Persistor } from 'redux-persist';
 
+import { logFailure } from './logging';
 import { MatchLog } from './matchEventLog/matchLog';
 import { uploadNextBatch } from './matchEventLog/matchUpload';
 import { createPostQueue } from './realtime/postQueue';
@@ -81,7 +82,8 @@ async function createRuntime(services: Services): Promise<Runtime> {
   // An open socket also shows that the server is reachable again.
   socket.subscribe(event => event.type === 'open' && scheduler.flushAll());
   await Promise.all([
-    restoreSession(runtime),
+    // An unreadable Keychain leaves the user signed out, with their queues and matches intact.
+    restoreSession(runtime).catch((error: unknown) => logFailure('restore session', error)),
     ...Object.values(runtime.queues).map(queue => queue.loadItems()),
   ]);
   return runtime;

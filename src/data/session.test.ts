@@ -1,9 +1,10 @@
 import { buildUser } from '@dev/testing/builders';
-import { stubRoute } from '@dev/testing/fakeApi';
+import { buildRefusal, stubRoute } from '@dev/testing/fakeApi';
 import {
   createSignedInRuntime,
   createTestServices,
   relaunchRuntime,
+  startRuntime,
 } from '@dev/testing/testRuntime';
 import { HttpResponse } from 'msw';
 
@@ -11,6 +12,7 @@ import { accountApi } from './api/accountApi';
 import { loadRuntime } from './runtime';
 import { endSession } from './session';
 import { selectUser } from './store/selectors';
+import { selectIsSignedIn, sessionExpired } from './store/sessionSlice';
 
 it('restores the user from storage on a relaunch', async () => {
   const { store } = await relaunchRuntime(await createSignedInRuntime());
@@ -58,4 +60,35 @@ it('signs out while the server is unreachable', async () => {
 
   expect(await runtime.services.storage.getItem('persist:state')).not.toContain('Joan');
   expect(await runtime.services.tokenStore.readToken()).toBeNull();
+});
+
+it('stays signed out on the relaunch after a 401', async () => {
+  const runtime = await createSignedInRuntime();
+  startRuntime(runtime);
+  runtime.store.dispatch(sessionExpired());
+
+  const { store } = await relaunchRuntime(runtime);
+
+  expect(selectIsSignedIn(store.getState())).toBe(false);
+});
+
+it('starts signed out when the token store fails', async () => {
+  const runtime = await createSignedInRuntime();
+  jest
+    .spyOn(runtime.services.tokenStore, 'readToken')
+    .mockRejectedValue(new Error('key is unreadable'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(jest.fn());
+
+  const { store } = await relaunchRuntime(runtime);
+
+  expect(selectIsSignedIn(store.getState())).toBe(false);
+});
+
+it('keeps the session when the logout of an earlier token gets a 401', async () => {
+  const { store } = await createSignedInRuntime();
+  stubRoute('post', '/auth/logout', () => buildRefusal(401, 'unauthenticated'));
+
+  await store.dispatch(accountApi.endpoints.logOut.initiate('earlier-token'));
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
 });

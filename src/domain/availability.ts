@@ -6,7 +6,9 @@ export const ANSWERS: readonly Answer[] = ['yes', 'no', 'maybe'];
 
 export type Reply = Answer | 'noReply';
 
-export function isAvailabilityOpen(fixture: Fixture, nowMs: number): boolean {
+export type FixtureOutline = Pick<Fixture, 'id' | 'startsAt' | 'status'>;
+
+export function isAvailabilityOpen(fixture: FixtureOutline, nowMs: number): boolean {
   return fixture.status === 'scheduled' && nowMs < Date.parse(fixture.startsAt);
 }
 

@@ -1,4 +1,4 @@
-export interface Group<Key, Item> {
+interface Group<Key, Item> {
   key: Key;
   items: [Item, ...Item[]];
 }

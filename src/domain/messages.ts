@@ -5,7 +5,7 @@ export const MAX_MESSAGE_LENGTH = 1000;
 /** A link ends before trailing punctuation. */
 const LINK_PATTERN = /(https?:\/\/[^\s<>]*[^\s<>.,;:!?'")\]])/i;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isLink: boolean;
 }

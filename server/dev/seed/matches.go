@@ -8,6 +8,7 @@ import (
 
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/referee"
 )
 
 const temporaryDismissalMinutes = 2
@@ -39,7 +40,7 @@ func (s *seeder) refereeMatches(ctx context.Context) error {
 		if fixture.RefereeUserID == nil {
 			continue
 		}
-		if _, err := s.Referee.UploadEvents(ctx, *fixture.RefereeUserID, fixture.ID, s.buildLog(fixture.StartsAt)); err != nil {
+		if _, err := s.Referee.UploadEvents(ctx, *fixture.RefereeUserID, referee.Batch{FixtureID: fixture.ID, Events: s.buildLog(fixture.StartsAt)}); err != nil {
 			return err
 		}
 	}

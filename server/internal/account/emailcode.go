@@ -129,7 +129,7 @@ func (s *Service) signInVerifiedEmail(tx *gorm.DB, email string, callerUserID uu
 }
 
 func (s *Service) resetCredentials(tx *gorm.DB, userID uuid.UUID) error {
-	if err := updateUser(tx, userID, map[string]any{"password_hash": ""}); err != nil {
+	if err := updateUser(tx, userID, map[string]any{"password_hash": "", "phone": "", "deletion_requested_at": nil}); err != nil {
 		return err
 	}
 	if err := database.WrapError("delete sessions", tx.Delete(&model.Session{}, "user_id = ?", userID)); err != nil {

@@ -135,3 +135,13 @@ func TestSendEmailCode_IsRateLimitedPerIP(t *testing.T) {
 
 	testkit.RequireErrorCode(t, "rate_limited", err)
 }
+
+func TestVerifyEmailCode_DropsDeletionRequestOfUnverifiedSignUp(t *testing.T) {
+	env := testkit.NewEnvironment(t)
+	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), signUpUser(t, env, validCredentials).UserID))
+
+	_, err := verifyCode(t, env, env.RequestCode(email))
+
+	require.NoError(t, err)
+	assert.NotContains(t, env.MustRunAdmin("deletions", "list"), email)
+}

@@ -23,11 +23,11 @@ func newListMembershipsCommand(connect Connector) *cobra.Command {
 		if isPendingOnly {
 			status = model.MembershipPending
 		}
-		applications, err := call.Squads.ListApplications(ctx, status)
+		memberships, err := call.Squads.ListMemberships(ctx, status)
 		if err != nil {
 			return err
 		}
-		return printTable(call, "EMAIL NAME CLUB NUMBER STATUS EMAIL-CONFIRMED", applications, func(row squad.Application) []any {
+		return printTable(call, "EMAIL NAME CLUB NUMBER STATUS EMAIL-CONFIRMED", memberships, func(row squad.MembershipDetail) []any {
 			return []any{row.Email, row.UserName, row.ClubName, row.MemberNumber, row.Status, formatBool(row.EmailVerified)}
 		})
 	})

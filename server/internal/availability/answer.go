@@ -24,8 +24,6 @@ var (
 		"the fixture has started or is not scheduled")
 	errFixtureMoved = apperror.New(apperror.KindConflict, "fixture_moved",
 		"the fixture is no longer on the day of fixtureStartsAt")
-	errPersonNotAllowed = apperror.NewForbidden(
-		"personId must be the user or their child, in a squad of the fixture")
 )
 
 // AnswerInput is one answer. The three timestamps are optional.
@@ -56,21 +54,26 @@ func (s *Service) SetAnswer(ctx context.Context, userID uuid.UUID, input AnswerI
 			return model.Availability{}, err
 		}
 		stored, err := upsertAnswer(tx, userID, input, now)
-		if err != nil || !stored.Selected {
+		if err != nil || !stored.Selected || *stored.Answer == member.PreviousAnswer {
 			return stored, err
 		}
-		return stored, s.updateNotice(tx, withdrawalNotice, fixture, member, *stored.Answer != model.AnswerYes)
+		return stored, s.updateNotice(tx, withdrawalNotice, fixture, member.RosterEntry, *stored.Answer != model.AnswerYes)
 	})
 }
 
-func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixture model.Fixture) (model.RosterEntry, error) {
-	member, err := database.TakeRow[model.RosterEntry](tx.
+// respondent is the person whom an answer is for.
+type respondent struct {
+	model.RosterEntry
+	PreviousAnswer model.Answer
+}
+
+func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixture model.Fixture) (respondent, error) {
+	member, err := database.TakeRow[respondent](tx.Table("roster_entries").
+		Select("*, (SELECT answer FROM availabilities WHERE fixture_id = ? AND person_id = roster_entries.person_id) AS previous_answer", fixture.ID).
 		Where("account_user_id = ? AND person_kind = ? AND person_id = ?", userID, person.Kind, person.ID).
-		Where("squad_id IN ?", []uuid.UUID{fixture.HomeSquadID, fixture.AwaySquadID}), errPersonNotAllowed)
-	if errors.Is(err, errPersonNotAllowed) {
-		if _, err := squad.RequireApprovedMembership(tx, userID); err != nil {
-			return member, err
-		}
+		Where("squad_id IN ?", []uuid.UUID{fixture.HomeSquadID, fixture.AwaySquadID}), gorm.ErrRecordNotFound)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return member, squad.BuildRefusal(tx, userID, "personId must be the user or their child, in a squad of the fixture")
 	}
 	return member, err
 }

@@ -88,7 +88,7 @@ func (s *Service) RemindSquad(ctx context.Context, userID, squadID, fixtureID uu
 			return err
 		}
 		for _, member := range members {
-			if err := s.queueReminder(notification.Outbox{Tx: tx, Now: now}, *fixture, member); err != nil {
+			if err := s.queueReminder(notification.Outbox{Tx: tx, Now: now}, fixture, member); err != nil {
 				return err
 			}
 		}

@@ -51,16 +51,19 @@ func (s *Service) SetSelection(ctx context.Context, userID uuid.UUID, input Sele
 }
 
 // lockConvenedFixture returns an open fixture of a squad that userID convenes, and keeps it unchanged until tx ends.
-func (s *Service) lockConvenedFixture(tx *gorm.DB, userID, squadID, fixtureID uuid.UUID, expectedStartsAt *time.Time) (*competition.Fixture, error) {
+func (s *Service) lockConvenedFixture(tx *gorm.DB, userID, squadID, fixtureID uuid.UUID, expectedStartsAt *time.Time) (competition.Fixture, error) {
 	if err := squad.RequireConvenor(tx, userID, squadID); err != nil {
-		return nil, err
+		return competition.Fixture{}, err
 	}
 	locked, err := competition.LockFixture(tx, fixtureID, clause.LockingStrengthShare)
 	if err != nil {
-		return nil, err
+		return competition.Fixture{}, err
 	}
 	if err := s.requireOpenFixture(locked, expectedStartsAt, s.Now()); err != nil {
-		return nil, err
+		return competition.Fixture{}, err
 	}
-	return getSquadFixture(tx, squadID, fixtureID)
+	if _, err := competition.GetSquadFixture(tx, squadID, fixtureID); err != nil {
+		return competition.Fixture{}, err
+	}
+	return competition.GetFixture(tx, fixtureID)
 }

@@ -44,7 +44,7 @@ func (s *Service) updateNotice(tx *gorm.DB, notice selectionNotice, locked model
 		return err
 	}
 	content.Body, content.OnceKey, content.SubjectUserID = fixture.Describe(s.Location)+".", key, &member.AccountUserID
-	return outbox.AddPush(content, recipientIDs...)
+	return outbox.AddPushAndEmail(content, recipientIDs...)
 }
 
 var (

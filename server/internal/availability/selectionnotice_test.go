@@ -19,7 +19,7 @@ func TestSetSelection_TellsPlayerOnceHoweverOftenToggled(t *testing.T) {
 		deliveries = append(deliveries, env.DeliverNotifications()...)
 	}
 
-	assert.Equal(t, []string{"push joan: You've been picked"}, deliveries)
+	assert.Equal(t, []string{"email joan: You've been picked", "push joan: You've been picked"}, deliveries)
 }
 
 func TestSetSelection_TellsNobodyOfPickReversedAtOnce(t *testing.T) {
@@ -44,5 +44,17 @@ func TestSetAnswer_TellsConvenorOnceWhenPickedPlayerWithdraws(t *testing.T) {
 		deliveries = append(deliveries, env.DeliverNotifications()...)
 	}
 
-	assert.Equal(t, []string{"push margaret: Joan is picked, but may not play"}, deliveries)
+	assert.Equal(t, []string{"email margaret: Joan is picked, but may not play", "push margaret: Joan is picked, but may not play"}, deliveries)
+}
+
+func TestSetAnswer_TellsNobodyOfRepeatedAnswer(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	player, fixtureID := env.CreatePlayer("Joan", "Ash"), env.FindFixture("Ash", "Birch").ID
+	env.SetAnswer(player, fixtureID, model.AnswerMaybe)
+	env.SetSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
+	env.DiscardNotifications()
+
+	env.SetAnswer(player, fixtureID, model.AnswerMaybe)
+
+	assert.Empty(t, env.DeliverNotifications())
 }

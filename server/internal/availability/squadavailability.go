@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
@@ -18,18 +17,25 @@ import (
 
 // SquadAvailability is a squad's members with their answers for Fixture.
 type SquadAvailability struct {
-	Squad competition.Squad
+	SquadDetails
 	// Fixture is nil when the squad has no scheduled fixture.
-	Fixture          *competition.Fixture
-	UpcomingFixtures []competition.Fixture
+	Fixture          *competition.SquadFixture
+	UpcomingFixtures []competition.SquadFixture
 	Members          []Member
 	// LastReminderAt is set for a convenor only.
 	LastReminderAt *time.Time
 }
 
+// SquadDetails is read with the members, which saves a query.
+type SquadDetails struct {
+	SquadName      string
+	PlayersPerSide int
+}
+
 // Member is a squad member as one viewer may see them.
 type Member struct {
 	model.RosterEntry
+	SquadDetails
 	Phone    string
 	Answer   *model.Answer
 	Selected bool
@@ -38,28 +44,33 @@ type Member struct {
 // GetSquadAvailability returns a squad's answers for fixtureID, or for its next game when fixtureID is nil.
 func (s *Service) GetSquadAvailability(ctx context.Context, userID, squadID uuid.UUID, fixtureID *uuid.UUID) (SquadAvailability, error) {
 	db := s.DB.WithContext(ctx)
-	access, err := squad.RequireAccess(db, userID, squadID)
+	upcomingFixtures, err := competition.ListScheduledFixtures(db, squadID, s.Now())
 	if err != nil {
 		return SquadAvailability{}, err
 	}
-	var result SquadAvailability
-	if result.Squad, err = competition.GetSquad(db, squadID); err != nil {
-		return SquadAvailability{}, err
-	}
-	if result.UpcomingFixtures, err = competition.ListScheduledFixtures(db, squadID, s.Now()); err != nil {
-		return SquadAvailability{}, err
-	}
+	result := SquadAvailability{UpcomingFixtures: upcomingFixtures}
 	if fixtureID != nil {
-		if result.Fixture, err = getSquadFixture(db, squadID, *fixtureID); err != nil {
+		fixture, err := competition.GetSquadFixture(db, squadID, *fixtureID)
+		if err != nil {
 			return SquadAvailability{}, err
 		}
-	} else if len(result.UpcomingFixtures) > 0 {
-		result.Fixture = &result.UpcomingFixtures[0]
+		result.Fixture = &fixture
+	} else if len(upcomingFixtures) > 0 {
+		result.Fixture = &upcomingFixtures[0]
 		fixtureID = &result.Fixture.ID
 	}
 	if result.Members, err = listMembers(db, squadID, fixtureID); err != nil {
 		return SquadAvailability{}, err
 	}
+	roster := make([]model.RosterEntry, len(result.Members))
+	for index, member := range result.Members {
+		roster[index] = member.RosterEntry
+	}
+	access, err := squad.RequireAccessInRoster(db, userID, roster)
+	if err != nil {
+		return SquadAvailability{}, err
+	}
+	result.SquadDetails = result.Members[0].SquadDetails
 	if access.IsConvenor {
 		if result.LastReminderAt, err = getLastReminderTime(db, squadID, fixtureID); err != nil {
 			return SquadAvailability{}, err
@@ -73,25 +84,15 @@ func (s *Service) GetSquadAvailability(ctx context.Context, userID, squadID uuid
 	return result, nil
 }
 
-func getSquadFixture(tx *gorm.DB, squadID, fixtureID uuid.UUID) (*competition.Fixture, error) {
-	fixture, err := competition.GetFixture(tx, fixtureID)
-	if err != nil {
-		return nil, err
-	}
-	if fixture.HomeSquadID != squadID && fixture.AwaySquadID != squadID {
-		return nil, apperror.NewNotFound("squad %s does not play in fixture %s", squadID, fixtureID)
-	}
-	return &fixture, nil
-}
-
 func listMembers(tx *gorm.DB, squadID uuid.UUID, fixtureID *uuid.UUID) ([]Member, error) {
 	return database.FindRows[Member](tx.Raw(`
-		SELECT roster.*, users.phone, availabilities.answer, availabilities.selected
+		SELECT roster.*, answer, selected, (SELECT phone FROM users WHERE id = account_user_id),
+			(SELECT name FROM squads WHERE id = @squadID) AS squad_name,
+			(SELECT players_per_side FROM grades JOIN squads ON grade_id = grades.id WHERE squads.id = @squadID)
 		FROM roster_entries roster
-		JOIN users ON users.id = roster.account_user_id
-		LEFT JOIN availabilities ON availabilities.fixture_id = ? AND availabilities.person_id = roster.person_id
-		WHERE roster.squad_id = ?
-		ORDER BY roster.person_id`, fixtureID, squadID))
+		LEFT JOIN availabilities ON fixture_id = @fixtureID AND availabilities.person_id = roster.person_id
+		WHERE squad_id = @squadID
+		ORDER BY roster.person_id`, map[string]any{"fixtureID": fixtureID, "squadID": squadID}))
 }
 
 func redactMembers(members []Member, viewerID uuid.UUID, access squad.Access) {

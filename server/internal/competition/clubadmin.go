@@ -34,7 +34,7 @@ func (s *Service) RenameClub(ctx context.Context, name, rawNewName string) error
 	if err != nil {
 		return err
 	}
-	return explainClubError(db.Model(&club).Update("name", newName), newName)
+	return translateClubError(db.Model(&club).Update("name", newName), newName)
 }
 
 // DeleteClub deletes a club that nothing refers to.
@@ -44,7 +44,7 @@ func (s *Service) DeleteClub(ctx context.Context, name string) error {
 	if err != nil {
 		return err
 	}
-	return explainClubError(db.Delete(&club), club.Name)
+	return translateClubError(db.Delete(&club), club.Name)
 }
 
 // FindOrCreateClub returns the club with a validated name, ignoring case.
@@ -67,9 +67,9 @@ func insertClub(tx *gorm.DB, name string) (model.Club, error) {
 	result := tx.Raw(`
 		INSERT INTO clubs (id, name, crest_index) SELECT ?, ?, coalesce(max(crest_index) + 1, 0) FROM clubs
 		RETURNING *`, uuid.New(), name).Find(&club)
-	return club, explainClubError(result, name)
+	return club, translateClubError(result, name)
 }
 
-func explainClubError(result *gorm.DB, name string) error {
-	return explainWriteError(result, fmt.Sprintf("club %q", name), "squads or memberships")
+func translateClubError(result *gorm.DB, name string) error {
+	return translateWriteError(result, fmt.Sprintf("club %q", name), "squads or memberships")
 }

@@ -75,12 +75,6 @@ func GetFixture(tx *gorm.DB, fixtureID uuid.UUID) (Fixture, error) {
 		newFixtureNotFoundError(fixtureID))
 }
 
-// ListScheduledFixtures returns a squad's scheduled fixtures that start after now, soonest first.
-func ListScheduledFixtures(tx *gorm.DB, squadID uuid.UUID, now time.Time) ([]Fixture, error) {
-	return database.FindRows[Fixture](QuerySquadFixtures(tx, squadID).
-		Where("fixtures.status = ? AND fixtures.starts_at > ?", model.FixtureScheduled, now))
-}
-
 // QuerySquadFixtures is QueryFixtures for one squad, soonest first.
 func QuerySquadFixtures(tx *gorm.DB, squadID uuid.UUID) *gorm.DB {
 	return QueryFixtures(tx).Where("? IN (fixtures.home_squad_id, fixtures.away_squad_id)", squadID).Order("fixtures.starts_at, fixtures.id")

@@ -44,7 +44,7 @@ func UpsertFixtures(tx *gorm.DB, now time.Time, fixtures ...model.Fixture) error
 
 // DeleteFixture deletes a fixture that has no match events.
 func DeleteFixture(tx *gorm.DB, fixture model.Fixture) error {
-	if err := explainWriteError(tx.Delete(&fixture), "fixture "+fixture.ID.String(), "match events"); err != nil {
+	if err := translateWriteError(tx.Delete(&fixture), "fixture "+fixture.ID.String(), "match events"); err != nil {
 		return err
 	}
 	return RenumberFinalsRounds(tx, fixture.GradeID)

@@ -11,15 +11,24 @@ import (
 	"walkingfootballsquad.org/server/internal/model"
 )
 
+var errGradeNotFound = apperror.NewNotFound("no grade has that gradeId")
+
 // ListGrades returns every grade, newest season first.
 func (s *Service) ListGrades(ctx context.Context) ([]model.Grade, error) {
 	return database.FindRows[model.Grade](s.DB.WithContext(ctx).Order("season DESC, lower(name)"))
 }
 
+// GetGradeRevision returns a value that differs after any change to a grade's fixtures or ladder.
+func (s *Service) GetGradeRevision(ctx context.Context, gradeID uuid.UUID) (int64, error) {
+	var revision int64
+	result := s.DB.WithContext(ctx).Raw("SELECT revision FROM grades WHERE id = ?", gradeID).Find(&revision)
+	return revision, database.RequireAffectedRow("select grade revision", result, errGradeNotFound)
+}
+
 // GetGrade returns the grade with gradeID.
 func GetGrade(tx *gorm.DB, gradeID uuid.UUID) (model.Grade, error) {
 	return database.TakeRow[model.Grade](tx.Where("id = ?", gradeID),
-		apperror.NewNotFound("no grade has id %s", gradeID))
+		errGradeNotFound)
 }
 
 // GradeFilter narrows an admin query by grade. A zero field matches every grade.

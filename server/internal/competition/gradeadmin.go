@@ -44,7 +44,7 @@ func (s *Service) UpdateGrade(ctx context.Context, filter GradeFilter, update Gr
 	if err := update.applyTo(&grade); err != nil {
 		return err
 	}
-	return explainGradeError(db.Select("*").Updates(&grade), grade)
+	return translateGradeError(db.Select("*").Updates(&grade), grade)
 }
 
 // DeleteGrade deletes a grade that nothing refers to.
@@ -54,7 +54,7 @@ func (s *Service) DeleteGrade(ctx context.Context, filter GradeFilter) error {
 	if err != nil {
 		return err
 	}
-	return explainGradeError(db.Delete(&grade), grade)
+	return translateGradeError(db.Delete(&grade), grade)
 }
 
 // FindOrCreateGrade returns the season's grade with name, ignoring case.
@@ -85,7 +85,7 @@ func insertGrade(tx *gorm.DB, season int, settings GradeUpdate) (model.Grade, er
 	if err := settings.applyTo(&grade); err != nil {
 		return model.Grade{}, err
 	}
-	return grade, explainGradeError(tx.Create(&grade), grade)
+	return grade, translateGradeError(tx.Create(&grade), grade)
 }
 
 func (u GradeUpdate) applyTo(grade *model.Grade) (err error) {
@@ -107,6 +107,6 @@ func requireRange(field string, value, minimum, maximum int) error {
 	return nil
 }
 
-func explainGradeError(result *gorm.DB, grade model.Grade) error {
-	return explainWriteError(result, fmt.Sprintf("grade %q of season %d", grade.Name, grade.Season), "squads or fixtures")
+func translateGradeError(result *gorm.DB, grade model.Grade) error {
+	return translateWriteError(result, fmt.Sprintf("grade %q of season %d", grade.Name, grade.Season), "squads or fixtures")
 }

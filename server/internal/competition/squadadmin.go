@@ -44,7 +44,7 @@ func (s *Service) UpdateSquad(ctx context.Context, selector SquadSelector, updat
 	if err := errors.Join(nameErr, clubErr); err != nil {
 		return err
 	}
-	return explainSquadError(db.Updates(&model.Squad{ID: squad.ID, Name: name, ClubID: club.ID}), name)
+	return translateSquadError(db.Updates(&model.Squad{ID: squad.ID, Name: name, ClubID: club.ID}), name)
 }
 
 // DeleteSquad deletes a squad that nothing refers to.
@@ -54,15 +54,15 @@ func (s *Service) DeleteSquad(ctx context.Context, selector SquadSelector) error
 	if err != nil {
 		return err
 	}
-	return explainSquadError(db.Delete(&squad.Squad), squad.Name)
+	return translateSquadError(db.Delete(&squad.Squad), squad.Name)
 }
 
 // InsertSquad creates a squad with a validated name.
 func InsertSquad(tx *gorm.DB, gradeID, clubID uuid.UUID, name string) (model.Squad, error) {
 	squad := model.Squad{ID: uuid.New(), ClubID: clubID, GradeID: gradeID, Name: name}
-	return squad, explainSquadError(tx.Create(&squad), name)
+	return squad, translateSquadError(tx.Create(&squad), name)
 }
 
-func explainSquadError(result *gorm.DB, name string) error {
-	return explainWriteError(result, fmt.Sprintf("squad %q", name), "fixtures, members or messages")
+func translateSquadError(result *gorm.DB, name string) error {
+	return translateWriteError(result, fmt.Sprintf("squad %q", name), "fixtures, members or messages")
 }

@@ -9,9 +9,9 @@ import (
 	"walkingfootballsquad.org/server/internal/database"
 )
 
-// explainWriteError turns a constraint violation into a refusal. subject names the row, and
+// translateWriteError turns a constraint violation into a refusal. subject names the row, and
 // dependents names what can still refer to it.
-func explainWriteError(result *gorm.DB, subject, dependents string) error {
+func translateWriteError(result *gorm.DB, subject, dependents string) error {
 	switch {
 	case errors.Is(result.Error, gorm.ErrDuplicatedKey):
 		return apperror.New(apperror.KindConflict, "name_taken", "%s already exists", subject)

@@ -5,15 +5,17 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/model"
 )
 
-// description is the text of one change. Only an important one is also emailed.
+// description is the text of one change.
 type description struct {
 	title       string
 	body        string
-	isImportant bool
+	shouldEmail bool
 }
 
 // describeChange returns a description with no title when nothing changed that members are told about.
@@ -40,4 +42,20 @@ func describeChange(before model.Fixture, after competition.Fixture, location *t
 		return description{title: "Game not started", body: game + " hasn't kicked off yet."}
 	}
 	return description{}
+}
+
+// describeForReferees returns change for a referee who keeps the fixture, and the reassignment for any other.
+func describeForReferees(before model.Fixture, after competition.Fixture, change description, location *time.Location) map[uuid.UUID]description {
+	changesByUserID := map[uuid.UUID]description{}
+	if before.RefereeUserID != nil {
+		changesByUserID[*before.RefereeUserID] = description{"You're no longer refereeing this game", after.Describe(location) + ".", true}
+	}
+	if after.RefereeUserID == nil {
+		return changesByUserID
+	}
+	if !before.IsRefereedBy(*after.RefereeUserID) {
+		change = description{"You're refereeing this game", after.Describe(location) + ".", true}
+	}
+	changesByUserID[*after.RefereeUserID] = change
+	return changesByUserID
 }

@@ -1,6 +1,7 @@
 package fixturechange
 
 import (
+	"cmp"
 	"fmt"
 	"maps"
 	"slices"
@@ -47,33 +48,30 @@ func NotifyMembers(outbox notification.Outbox, location *time.Location, skippedU
 			return err
 		}
 		for _, row := range rows {
-			if change := describeChange(earlierByID[row.ID], row.Fixture, location); change.title != "" {
-				addToDigests(digests, row, change)
-			}
+			addToDigests(digests, earlierByID[row.ID], row, location)
 		}
 	}
 	delete(digests, skippedUserID)
 	return queueDigests(outbox, digests)
 }
 
-func addToDigests(digests map[uuid.UUID]digest, row audienceRow, change description) {
-	isPlayerByUserID := map[uuid.UUID]bool{}
-	if row.RefereeUserID != nil {
-		isPlayerByUserID[*row.RefereeUserID] = false
+func addToDigests(digests map[uuid.UUID]digest, before model.Fixture, after audienceRow, location *time.Location) {
+	change := describeChange(before, after.Fixture, location)
+	changesByUserID := describeForReferees(before, after.Fixture, change, location)
+	for _, userID := range after.UserIDs {
+		changesByUserID[userID] = cmp.Or(change, changesByUserID[userID])
 	}
-	for _, userID := range row.UserIDs {
-		isPlayerByUserID[userID] = true
-	}
-	for userID, isPlayer := range isPlayerByUserID {
-		previous := digests[userID]
-		digests[userID] = digest{append(previous.descriptions, change), row.ID, previous.isPlayer || isPlayer}
+	for userID, userChange := range changesByUserID {
+		if previous := digests[userID]; userChange.title != "" {
+			digests[userID] = digest{append(previous.descriptions, userChange), after.ID, previous.isPlayer || slices.Contains(after.UserIDs, userID)}
+		}
 	}
 }
 
 // summary is the notification for a digest. Users with equal summaries share an outbox entry.
 type summary struct {
 	content     model.Notification
-	isImportant bool
+	shouldEmail bool
 }
 
 func (d digest) buildSummary() summary {
@@ -81,7 +79,7 @@ func (d digest) buildSummary() summary {
 	var lines []string
 	for _, change := range d.descriptions {
 		lines = append(lines, change.title+": "+change.body)
-		result.isImportant = result.isImportant || change.isImportant
+		result.shouldEmail = result.shouldEmail || change.shouldEmail
 		result.content = model.Notification{Title: change.title, Body: change.body, Link: notification.BuildFixtureLink(d.fixtureID)}
 	}
 	if len(lines) > 1 {
@@ -101,7 +99,7 @@ func queueDigests(outbox notification.Outbox, digests map[uuid.UUID]digest) erro
 	}
 	for key, userIDs := range recipientIDs {
 		addNotification := outbox.AddPush
-		if key.isImportant {
+		if key.shouldEmail {
 			addNotification = outbox.AddPushAndEmail
 		}
 		if err := addNotification(key.content, userIDs...); err != nil {

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/referee"
 	"walkingfootballsquad.org/server/internal/testkit"
 )
 
@@ -50,7 +51,7 @@ func TestKickOffAndFullTime_PushToPlayersWithoutEmail(t *testing.T) {
 
 	for index, eventType := range []model.MatchEventType{model.EventStart, model.EventPause, model.EventEnd} {
 		event := model.MatchEvent{ID: uuid.New(), Sequence: index + 1, Type: eventType, DeviceTime: env.Clock.Now()}
-		_, err := env.Referee.UploadEvents(t.Context(), user.ID, env.FindFixture("Ash", "Birch").ID, []model.MatchEvent{event})
+		_, err := env.Referee.UploadEvents(t.Context(), user.ID, referee.Batch{FixtureID: env.FindFixture("Ash", "Birch").ID, Events: []model.MatchEvent{event}})
 		require.NoError(t, err)
 	}
 
@@ -76,4 +77,17 @@ func TestImport_SendsNothingForPastFixtures(t *testing.T) {
 	env.MustImport(movedVenuesCSV)
 
 	assert.Empty(t, env.DeliverNotifications())
+}
+
+func TestReassignment_TellsOnlyBothReferees(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.CreatePlayer("Joan", "Ash")
+	env.CreateReferee("Helen")
+
+	env.UpdateFirstFixture("--referee", env.CreateUser("Colin").Email)
+
+	assert.Equal(t, []string{
+		"email colin: You're refereeing this game", "email helen: You're no longer refereeing this game",
+		"push colin: You're refereeing this game", "push helen: You're no longer refereeing this game",
+	}, env.DeliverNotifications())
 }

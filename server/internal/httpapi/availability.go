@@ -5,6 +5,7 @@ import (
 
 	"walkingfootballsquad.org/server/api"
 	"walkingfootballsquad.org/server/internal/availability"
+	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/model"
 )
 
@@ -42,11 +43,11 @@ func (h *Handlers) GetSquad(ctx context.Context, request api.GetSquadRequestObje
 		return nil, err
 	}
 	return api.GetSquad200JSONResponse{
-		ID:               result.Squad.ID,
-		Name:             result.Squad.Name,
-		PlayersPerSide:   result.Squad.PlayersPerSide,
-		Fixture:          mapPointer(result.Fixture, h.toFixture),
-		UpcomingFixtures: mapSlice(result.UpcomingFixtures, h.toFixture),
+		ID:               request.ID,
+		Name:             result.SquadName,
+		PlayersPerSide:   result.PlayersPerSide,
+		Fixture:          mapPointer(result.Fixture, h.toSquadFixture),
+		UpcomingFixtures: mapSlice(result.UpcomingFixtures, h.toSquadFixture),
 		Members:          mapSlice(result.Members, toSquadMember),
 		LastReminderAt:   mapPointer(result.LastReminderAt, h.toLocalTime),
 	}, nil
@@ -89,6 +90,15 @@ func (h *Handlers) toAvailability(stored model.Availability, person model.Person
 		SetByUserID: stored.SetByUserID,
 		Selected:    stored.Selected,
 		UpdatedAt:   h.toLocalTime(stored.UpdatedAt),
+	}
+}
+
+func (h *Handlers) toSquadFixture(fixture competition.SquadFixture) api.SquadFixture {
+	return api.SquadFixture{
+		ID:           fixture.ID,
+		StartsAt:     h.toLocalTime(fixture.StartsAt),
+		Status:       api.FixtureStatus(fixture.Status),
+		OpponentName: fixture.OpponentName,
 	}
 }
 

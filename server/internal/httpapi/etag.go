@@ -26,6 +26,10 @@ func (w *bufferedWriter) WriteString(data string) (int, error) {
 	return w.body.WriteString(data)
 }
 
+func (w *bufferedWriter) Size() int {
+	return w.body.Len()
+}
+
 // captureBody runs the remaining handlers and returns the body that they wrote, unsent.
 func captureBody(c *gin.Context) []byte {
 	writer := &bufferedWriter{ResponseWriter: c.Writer}
@@ -44,15 +48,18 @@ func addETag(c *gin.Context) {
 	body := captureBody(c)
 	if c.Writer.Status() == http.StatusOK {
 		hash := sha256.Sum256(body)
-		// The tag is weak because it also covers the gzip encoding.
 		opaqueTag := fmt.Sprintf(`"%x"`, hash[:etagHashBytes])
-		c.Header("ETag", "W/"+opaqueTag)
+		c.Header("ETag", opaqueTag)
 		c.Header("Cache-Control", "no-cache")
 		if strings.Contains(c.GetHeader("If-None-Match"), opaqueTag) {
 			c.Status(http.StatusNotModified)
 			return
 		}
 	}
+	writeBody(c, body)
+}
+
+func writeBody(c *gin.Context, body []byte) {
 	if _, err := c.Writer.Write(body); err != nil {
 		recordError(c, err)
 	}

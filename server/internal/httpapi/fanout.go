@@ -9,7 +9,7 @@ import (
 )
 
 // DispatchEvent turns an event from any instance into frames for this instance's sockets.
-func (h *Handlers) DispatchEvent(ctx context.Context, event realtime.Event) error {
+func (h *Handlers) DispatchEvent(ctx context.Context, event realtime.Event) {
 	switch event.Kind {
 	case realtime.EventSessionDeleted:
 		for _, client := range h.Hub.ListClients(event.SessionIDs...) {
@@ -19,9 +19,11 @@ func (h *Handlers) DispatchEvent(ctx context.Context, event realtime.Event) erro
 		push := api.Push{ID: event.Push.ID, Title: event.Push.Title, Body: event.Push.Body, Link: event.Push.Link}
 		h.sendFrame(framePush, push, h.Hub.ListClients(event.SessionIDs...)...)
 	case realtime.EventMessageChanged, realtime.EventThreadChanged:
-		return h.dispatchThreadEvent(ctx, event)
+		if err := h.dispatchThreadEvent(ctx, event); err != nil {
+			h.Logger.Error("dispatch thread event", "error", err)
+			h.sendFrame(frameResync, api.SquadRef{SquadID: event.SquadID}, h.Hub.ListClients(event.SquadID)...)
+		}
 	}
-	return nil
 }
 
 func (h *Handlers) dispatchThreadEvent(ctx context.Context, event realtime.Event) error {

@@ -39,7 +39,11 @@ func (h *Handlers) DownloadMatch(ctx context.Context, request api.DownloadMatchR
 
 // UploadMatchEvents handles POST /referee/events.
 func (h *Handlers) UploadMatchEvents(ctx context.Context, request api.UploadMatchEventsRequestObject) (api.UploadMatchEventsResponseObject, error) {
-	fixture, err := h.Referee.UploadEvents(ctx, getCaller(ctx).UserID, request.Body.FixtureID, mapSlice(request.Body.Events, toStoredEvent))
+	fixture, err := h.Referee.UploadEvents(ctx, getCaller(ctx).UserID, referee.Batch{
+		FixtureID:       request.Body.FixtureID,
+		FixtureStartsAt: request.Body.FixtureStartsAt,
+		Events:          mapSlice(request.Body.Events, toStoredEvent),
+	})
 	if err != nil {
 		return nil, err
 	}

@@ -69,8 +69,9 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.NewNotFound("no such route")) })
 	router.GET("/ws", handlers.serveSocket)
 
+	cache := &gradeCache{competition: handlers.Competition}
 	operations := router.Group("", limitRequest, handlers.authenticateRequest,
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)), addETag)
+		addETag, cache.handleRequest, gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)))
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, []api.StrictMiddlewareFunc{detachContext},
 		api.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  writeBodyError,

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"walkingfootballsquad.org/server/api"
+	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/testkit"
 )
 
@@ -36,16 +37,32 @@ func TestPublicRead_Returns304ForCurrentETag(t *testing.T) {
 	assert.Equal(t, http.StatusNotModified, response.Status)
 }
 
-func TestPublicRead_ReturnsNewBodyAfterChange(t *testing.T) {
+func TestCachedFixtures_FollowEveryKindOfChange(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
-	server := env.StartServer()
-	request := server.NewRequest("", http.MethodGet, getFixturesPath(env), nil)
-	request.Header.Set("If-None-Match", server.SendRequest(request).Header.Get("ETag"))
-	env.MustImport("round,date,home,away,venue\n1,,Ash,Birch,Oak Park")
+	user, server, path := env.CreateReferee("Helen"), env.StartServer(), getFixturesPath(env)
+	for expectedText, applyChange := range map[string]func(){
+		"Oak Park":    func() { env.UpdateFirstFixture("--venue", "Oak Park") },
+		"Elm Seconds": func() { env.MustRunAdmin("squads", "update", "Elm", "--name", "Elm Seconds") },
+		"Masters":     func() { env.MustRunAdmin("grades", "update", "Over 60s", "--name", "Masters") },
+		"Okafor": func() {
+			require.NoError(t, env.Accounts.UpdateProfile(t.Context(), user.ID, account.ProfileUpdate{Name: new("Okafor")}))
+		},
+	} {
+		request := server.NewRequest("", http.MethodGet, path, nil)
+		request.Header.Set("If-None-Match", server.SendRequest(request).Header.Get("ETag"))
 
-	response := server.SendRequest(request)
+		applyChange()
 
-	assert.Contains(t, response.Body, "Oak Park")
+		assert.Contains(t, server.SendRequest(request).Body, expectedText)
+	}
+}
+
+func TestCachedLadder_EqualsFirstResponse(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	server, path := env.StartServer(), "/ladder?gradeId="+env.FindSquad("Ash").GradeID.String()
+	expected := server.Call("", http.MethodGet, path, nil)
+
+	assert.JSONEq(t, expected.Body, server.Call("", http.MethodGet, path, nil).Body)
 }
 
 func TestPublicRead_IsCompressed(t *testing.T) {

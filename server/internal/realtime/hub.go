@@ -75,6 +75,7 @@ func (h *Hub) AddClient(connection *websocket.Conn, session model.Session) *Clie
 	})
 	connection.SetReadLimit(maxFrameBytes)
 	client := &Client{Session: session, connection: connection, frames: make(chan []byte, sendBufferSize), done: ctx.Done(), disconnect: cancel}
+	connection.SetPongHandler(func(string) error { return client.extendReadDeadline() })
 	go client.runWriteLoop()
 
 	h.mutex.Lock()

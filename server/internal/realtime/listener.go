@@ -24,7 +24,7 @@ const (
 type Listener struct {
 	DatabaseURL string
 	Logger      *slog.Logger
-	HandleEvent func(context.Context, Event) error
+	HandleEvent func(context.Context, Event)
 	// SetListening is called when LISTEN starts and stops. Events are lost while it is stopped.
 	SetListening func(isListening bool)
 }
@@ -79,5 +79,6 @@ func (l *Listener) receiveEvent(ctx context.Context, connection *pgx.Conn) error
 	if err := json.Unmarshal([]byte(received.Payload), &event); err != nil {
 		return fmt.Errorf("decode event: %w", err)
 	}
-	return l.HandleEvent(ctx, event)
+	l.HandleEvent(ctx, event)
+	return nil
 }

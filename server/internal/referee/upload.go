@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,15 +21,22 @@ import (
 var (
 	errReassigned = apperror.New(apperror.KindForbidden, "fixture_reassigned", "the user is not this fixture's referee")
 	errClosed     = apperror.New(apperror.KindConflict, "fixture_closed",
-		"the fixture is cancelled, postponed or decided by the admin")
+		"the fixture is cancelled, postponed, moved or decided by the admin")
 	errLogConflict = apperror.New(apperror.KindConflict, "event_log_conflict",
 		"the events do not continue the stored log; another device has written to it")
 )
 
+// Batch is events of one fixture. FixtureStartsAt, the kick-off that the referee saw, is optional.
+type Batch struct {
+	FixtureID       uuid.UUID
+	FixtureStartsAt *time.Time
+	Events          []model.MatchEvent
+}
+
 // UploadEvents appends the events that are not stored yet, and updates the fixture from its log, atomically.
-func (s *Service) UploadEvents(ctx context.Context, userID, fixtureID uuid.UUID, batch []model.MatchEvent) (competition.Fixture, error) {
+func (s *Service) UploadEvents(ctx context.Context, userID uuid.UUID, batch Batch) (competition.Fixture, error) {
 	return database.RunTransaction(ctx, s.DB, func(tx *gorm.DB) (competition.Fixture, error) {
-		fixture, err := competition.LockFixture(tx, fixtureID, clause.LockingStrengthUpdate)
+		fixture, err := competition.LockFixture(tx, batch.FixtureID, clause.LockingStrengthUpdate)
 		if err != nil {
 			return competition.Fixture{}, err
 		}
@@ -38,20 +46,20 @@ func (s *Service) UploadEvents(ctx context.Context, userID, fixtureID uuid.UUID,
 		if err := s.appendEvents(tx, fixture, batch); err != nil {
 			return competition.Fixture{}, err
 		}
-		return competition.GetFixture(tx, fixtureID)
+		return competition.GetFixture(tx, batch.FixtureID)
 	})
 }
 
-func (s *Service) appendEvents(tx *gorm.DB, fixture model.Fixture, batch []model.MatchEvent) error {
+func (s *Service) appendEvents(tx *gorm.DB, fixture model.Fixture, batch Batch) error {
 	stored, err := listEvents(tx, fixture.ID)
 	if err != nil {
 		return err
 	}
-	log, err := mergeEvents(stored, batch)
+	log, err := mergeEvents(stored, batch.Events)
 	if err != nil || len(log) == len(stored) {
 		return err
 	}
-	if fixture.IsClosedToReferee() {
+	if fixture.IsClosedToReferee() || s.isLogOfEarlierDate(fixture, batch.FixtureStartsAt, log[len(stored)]) {
 		return errClosed
 	}
 	if err := insertEvents(tx, fixture, log[len(stored):]); err != nil {
@@ -63,6 +71,11 @@ func (s *Service) appendEvents(tx *gorm.DB, fixture model.Fixture, batch []model
 		return err
 	}
 	return fixturechange.NotifyMembers(notification.Outbox{Tx: tx, Now: s.Now()}, s.Location, *fixture.RefereeUserID, fixture)
+}
+
+// isLogOfEarlierDate detects an offline log of an abandoned match whose fixture has since moved to another day.
+func (s *Service) isLogOfEarlierDate(fixture model.Fixture, expectedStartsAt *time.Time, firstNewEvent model.MatchEvent) bool {
+	return expectedStartsAt != nil && !fixture.StartsOnDayOf(*expectedStartsAt, s.Location) && !fixture.StartsOnDayOf(firstNewEvent.DeviceTime, s.Location)
 }
 
 // mergeEvents returns log followed by the events of batch that it lacks.

@@ -15,6 +15,7 @@ import (
 	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/fixtureadmin/fixturecsv"
 	"walkingfootballsquad.org/server/internal/model"
+	"walkingfootballsquad.org/server/internal/referee"
 	"walkingfootballsquad.org/server/internal/testkit"
 )
 
@@ -48,7 +49,8 @@ func (m testMatch) getFixture() model.Fixture {
 }
 
 func (m testMatch) uploadEvents(events []model.MatchEvent) error {
-	_, err := m.Referee.UploadEvents(m.t.Context(), m.user.ID, m.getFixture().ID, slices.Clone(events))
+	_, err := m.Referee.UploadEvents(m.t.Context(), m.user.ID,
+		referee.Batch{FixtureID: m.getFixture().ID, FixtureStartsAt: new(m.ParseTime("2027-04-03 09:00")), Events: slices.Clone(events)})
 	return err
 }
 
@@ -205,4 +207,16 @@ func TestUpdateFixture_RefusesToRescheduleStartedFixture(t *testing.T) {
 	_, err := match.RunAdmin("fixtures", "update", match.getFixture().ID.String(), "--starts-at", "2027-04-20 09:00")
 
 	testkit.RequireErrorCode(t, "fixture_started", err)
+}
+
+func TestUploadEvents_AcceptsLogOfMovedFixtureOnlyFromItsNewDay(t *testing.T) {
+	for recordedAt, isAccepted := range map[string]bool{"2027-04-03 09:00": false, "2027-05-15 09:00": true} {
+		match := newTestMatch(t)
+		match.UpdateFirstFixture("--starts-at", "2027-05-15 09:00")
+		match.Clock.Set(match.ParseTime(recordedAt))
+
+		err := match.uploadEvents(match.buildLog(startEvent, endEvent))
+
+		assert.Equal(t, isAccepted, err == nil, recordedAt)
+	}
 }

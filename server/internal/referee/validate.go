@@ -14,22 +14,22 @@ var shirtNumberPattern = regexp.MustCompile(`^#\d{1,3}$`)
 
 // validateEvent checks the fields of event, which would follow log.
 func validateEvent(event model.MatchEvent, log []model.MatchEvent) error {
-	var fault string
+	var validationMessage string
 	switch {
 	case (event.Type == model.EventGoal || event.Type == model.EventCard) && event.Team == "":
-		fault = "team is required"
+		validationMessage = "team is required"
 	case (event.Type == model.EventCard) != (event.CardColour != ""):
-		fault = "cardColour is required on a card, and allowed on no other type"
+		validationMessage = "cardColour is required on a card, and allowed on no other type"
 	case event.PlayerLabel != "" && !shirtNumberPattern.MatchString(event.PlayerLabel):
-		fault = "playerLabel must be #<number>"
+		validationMessage = "playerLabel must be #<number>"
 	case event.Type == model.EventUndo && (event.TargetEventID == nil || !isUndoable(*event.TargetEventID, log)):
-		fault = "targetEventId must be a standing goal or card, or the latest clock event"
+		validationMessage = "targetEventId must be a standing goal or card, or the latest clock event"
 	case event.DeviceTime.Year() < 1970 || event.DeviceTime.Year() > 9000:
-		fault = "deviceTime is out of range"
+		validationMessage = "deviceTime is out of range"
 	default:
 		return nil
 	}
-	return apperror.NewInvalid("event %d (%s): %s", event.Sequence, event.Type, fault)
+	return apperror.NewInvalid("event %d (%s): %s", event.Sequence, event.Type, validationMessage)
 }
 
 func isUndoable(targetID uuid.UUID, log []model.MatchEvent) bool {

@@ -38,18 +38,17 @@ type Snapshot struct {
 }
 
 const entriesSQL = `(
-	SELECT DISTINCT ON (starts_at, fixtures.id) fixtures.id AS fixture_id, starts_at, venue, false AS is_refereed, (
-		SELECT name FROM squads
-		WHERE id = CASE WHEN roster.squad_id = home_squad_id THEN away_squad_id ELSE home_squad_id END
-	) AS opponent
-	FROM roster_entries roster JOIN fixtures ON roster.squad_id IN (home_squad_id, away_squad_id)
+	SELECT DISTINCT ON (starts_at, id) id AS fixture_id, starts_at, venue, false AS is_refereed,
+		(SELECT name FROM squads WHERE id = CASE WHEN squad_id = home_squad_id THEN away_squad_id ELSE home_squad_id END) AS opponent
+	FROM roster_entries JOIN fixtures ON squad_id IN (home_squad_id, away_squad_id)
 	WHERE account_user_id = @userID AND starts_at > @since AND status IN ('scheduled', 'live')
-	ORDER BY starts_at, fixtures.id, person_kind DESC LIMIT @limit
+	ORDER BY starts_at, id, person_kind DESC LIMIT @limit
 ) UNION ALL (
-	SELECT fixtures.id, starts_at, venue, true, home.name || ' v ' || away.name
-	FROM fixtures JOIN squads home ON home.id = home_squad_id JOIN squads away ON away.id = away_squad_id
+	SELECT id, starts_at, venue, true,
+		(SELECT name FROM squads WHERE id = home_squad_id) || ' v ' || (SELECT name FROM squads WHERE id = away_squad_id)
+	FROM fixtures
 	WHERE referee_user_id = @userID AND starts_at > @since AND status IN ('scheduled', 'live')
-	ORDER BY starts_at, fixtures.id LIMIT @limit
+	ORDER BY starts_at, id LIMIT @limit
 ) ORDER BY starts_at, fixture_id`
 
 // GetSnapshot returns a user's snapshot. It omits final, postponed and cancelled fixtures.

@@ -31,18 +31,30 @@ func RequireAccess(tx *gorm.DB, userID, squadID uuid.UUID) (Access, error) {
 	if err != nil {
 		return Access{}, err
 	}
-	if len(entries) == 0 {
-		if _, err := RequireApprovedMembership(tx, userID); err != nil {
-			return Access{}, err
-		}
-		return Access{}, apperror.NewForbidden("neither the user nor their child is in squad %s", squadID)
-	}
-	for _, entry := range entries {
-		if entry.PersonKind == model.PersonUser {
+	return RequireAccessInRoster(tx, userID, entries)
+}
+
+// RequireAccessInRoster is RequireAccess for a caller that has already read the squad's roster.
+func RequireAccessInRoster(tx *gorm.DB, userID uuid.UUID, roster []model.RosterEntry) (Access, error) {
+	isParent := false
+	for _, entry := range roster {
+		if entry.PersonID == userID {
 			return Access{IsMember: true, IsConvenor: entry.IsConvenor}, nil
 		}
+		isParent = isParent || entry.AccountUserID == userID
 	}
-	return Access{}, nil
+	if isParent {
+		return Access{}, nil
+	}
+	return Access{}, BuildRefusal(tx, userID, "neither the user nor their child is in the squad")
+}
+
+// BuildRefusal returns membership_not_approved when that is the cause, and otherwise forbidden with message.
+func BuildRefusal(tx *gorm.DB, userID uuid.UUID, message string) error {
+	if _, err := RequireApprovedMembership(tx, userID); err != nil {
+		return err
+	}
+	return apperror.NewForbidden("%s", message)
 }
 
 // RequireApprovedMembership returns the user's membership, and refuses a user with no approved one.

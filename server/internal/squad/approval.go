@@ -14,16 +14,16 @@ import (
 	"walkingfootballsquad.org/server/internal/notification"
 )
 
-// Application is a membership with the applicant's details, for the admin.
-type Application struct {
+// MembershipDetail is a membership with the applicant's details, for the admin.
+type MembershipDetail struct {
 	Membership
 	UserName      string
 	Email         string
 	EmailVerified bool
 }
 
-// ListApplications returns the memberships with status, or all when status is empty. Pending ones come first.
-func (s *Service) ListApplications(ctx context.Context, status model.MembershipStatus) ([]Application, error) {
+// ListMemberships returns the memberships with status, or all when status is empty. Pending ones come first.
+func (s *Service) ListMemberships(ctx context.Context, status model.MembershipStatus) ([]MembershipDetail, error) {
 	query := queryMemberships(s.DB.WithContext(ctx),
 		"users.name AS user_name, users.email, users.email_verified_at IS NOT NULL AS email_verified").
 		Joins("JOIN users ON users.id = club_memberships.user_id").
@@ -31,7 +31,7 @@ func (s *Service) ListApplications(ctx context.Context, status model.MembershipS
 	if status != "" {
 		query = query.Where("status = ?", status)
 	}
-	return database.FindRows[Application](query)
+	return database.FindRows[MembershipDetail](query)
 }
 
 // ApproveMembership approves the membership of a verified email. When selector has a name, it also

@@ -152,5 +152,6 @@ func (e *Environment) CreateChild(parent User, name, squadName string) User {
 func (e *Environment) CreateReferee(name string) User {
 	user := e.CreateUser(name)
 	e.UpdateFirstFixture("--referee", user.Email)
+	e.DiscardNotifications()
 	return user
 }

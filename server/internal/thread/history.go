@@ -12,7 +12,7 @@ import (
 )
 
 const (
-	historyPageSize = 50
+	historyPageSize = 25
 	changesPageSize = 200
 )
 
@@ -75,16 +75,9 @@ func getMessage(tx *gorm.DB, messageID uuid.UUID) (Message, error) {
 }
 
 func readPage(db *gorm.DB, userID, squadID uuid.UUID, query *gorm.DB, pageSize int) (Page, error) {
-	if err := requireMember(db, userID, squadID); err != nil {
-		return Page{}, err
-	}
 	// The sequence is read before the messages, so a concurrent change is fetched twice and never missed.
-	var cursors Cursors
-	result := db.Raw(`
-		SELECT last_sequence AS sequence, position AS read_position FROM threads
-		LEFT JOIN read_markers ON read_markers.squad_id = threads.squad_id AND user_id = ?
-		WHERE threads.squad_id = ?`, userID, squadID).Find(&cursors)
-	if err := database.WrapError("select thread cursors", result); err != nil {
+	cursors, err := getMemberCursors(db, userID, squadID)
+	if err != nil {
 		return Page{}, err
 	}
 	messages, err := database.FindRows[Message](query.Where("squad_id = ?", squadID).Limit(pageSize + 1))

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
 	"walkingfootballsquad.org/server/internal/squad"
@@ -56,11 +55,23 @@ func (s *Service) ListMemberIDs(ctx context.Context, squadID uuid.UUID) ([]uuid.
 }
 
 func requireMember(tx *gorm.DB, userID, squadID uuid.UUID) error {
-	access, err := squad.RequireAccess(tx, userID, squadID)
-	if err == nil && !access.IsMember {
-		return apperror.NewForbidden("a parent who is not in squad %s has no thread access", squadID)
-	}
+	_, err := getMemberCursors(tx, userID, squadID)
 	return err
+}
+
+// getMemberCursors refuses a user who is not in the squad, even if their child is.
+func getMemberCursors(tx *gorm.DB, userID, squadID uuid.UUID) (Cursors, error) {
+	rows, err := database.FindRows[Cursors](tx.Raw(`
+		SELECT last_sequence AS sequence, position AS read_position
+		FROM squad_members LEFT JOIN threads USING (squad_id) LEFT JOIN read_markers USING (squad_id, user_id)
+		WHERE user_id = ? AND squad_id = ?`, userID, squadID))
+	if err != nil {
+		return Cursors{}, err
+	}
+	if len(rows) == 0 {
+		return Cursors{}, squad.BuildRefusal(tx, userID, "only the adults in a squad have access to its thread")
+	}
+	return rows[0], nil
 }
 
 func listMembers(tx *gorm.DB, squadID uuid.UUID) ([]Member, error) {

@@ -10,7 +10,7 @@ import type {
 
 import { privateApi } from './privateApi';
 
-export interface SquadQuery {
+interface SquadQuery {
   squadId: string;
   /** Defaults to the squad's next game. */
   fixtureId?: string;

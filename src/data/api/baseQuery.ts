@@ -7,13 +7,14 @@ import { toErrorBody, UNAUTHENTICATED_CODE } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-const sendRequest: BaseQueryFn<string | FetchArgs, unknown, ErrorBody> = async (
-  args,
-  api,
-  options,
-) => {
+type BaseQuery = BaseQueryFn<string | FetchArgs, unknown, ErrorBody>;
+
+async function sendRequest(
+  usesSession: boolean,
+  ...[args, api, options]: Parameters<BaseQuery>
+): Promise<{ data: unknown } | { error: ErrorBody }> {
   const getToken = (): string | null => (api.getState() as { session: SessionState }).session.token;
-  const token = getToken();
+  const token = usesSession ? getToken() : null;
   const result = await fetchBaseQuery({
     baseUrl: (api.extra as Services).apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -30,11 +31,17 @@ const sendRequest: BaseQueryFn<string | FetchArgs, unknown, ErrorBody> = async (
     api.dispatch(sessionExpired());
   }
   return { error };
-};
+}
+
+/** Sends no token, because the system's HTTP cache can store a public read with its request headers. */
+export const publicBaseQuery: BaseQuery = (...parameters) => sendRequest(false, ...parameters);
+
+/** logOut sets the header itself, for a token that is no longer the session's. */
+export const privateBaseQuery: BaseQuery = (args, api, options) =>
+  sendRequest(api.endpoint !== 'logOut', args, api, options);
 
 /** The options that both APIs share: render the cache first, then revalidate it. */
 export const CACHED_API_OPTIONS = {
-  baseQuery: sendRequest,
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
 };

@@ -1,12 +1,13 @@
 import type { Club, ClubSquad, Fixture, Grade, LadderRow } from '@apiTypes';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
-import { CACHED_API_OPTIONS } from './baseQuery';
+import { CACHED_API_OPTIONS, publicBaseQuery } from './baseQuery';
 import { extractPersistedCache } from './cachePersistence';
 
 /** Data that needs no account. Its cache survives sign-out. */
 export const publicApi = createApi({
   ...CACHED_API_OPTIONS,
+  baseQuery: publicBaseQuery,
   reducerPath: 'publicApi',
   extractRehydrationInfo: extractPersistedCache,
   endpoints: build => ({

@@ -9,7 +9,7 @@ import type { Clock, Services, SqlDatabase, SqlStatement } from '../services/ser
 import { buildDeleteStatements, buildSaveStatements, readMatches } from './matchSql';
 import { migrateDatabase } from './migrations';
 
-export interface MatchKey {
+interface MatchKey {
   userId: string;
   fixture: { id: string };
 }

@@ -13,9 +13,11 @@ import { hasUnsyncedEvents } from '@domain/match/matchState';
 import { waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import { runBackgroundSync } from '../backgroundSync';
 import { endSession, startSession } from '../session';
 import { selectIsSignedIn } from '../store/sessionSlice';
-import { downloadMatch, syncAssignments } from './matchDownload';
+import { syncAssignments } from './assignmentSync';
+import { downloadMatch } from './matchDownload';
 import { uploadNextBatch } from './matchUpload';
 
 async function createRuntimeWithStartedMatches(...fixtureIds) {
@@ -131,4 +133,36 @@ it('downloads only the assignments of the next 7 days', async () => {
   ]);
 
   expect(describeMatches(runtime)).toEqual({ soon: 'synced' });
+});
+
+it('uploads with the kick-off that the log was recorded for, after the fixture moves', async () => {
+  const runtime = await createRuntimeWithStartedMatches('fixture-1');
+  stubRead(
+    '/referee/matches/:id',
+    buildDownload({ fixture: buildFixture({ startsAt: '2027-05-15T09:00:00+10:00' }) }),
+  );
+  const batches = stubRoute('post', '/referee/events', () => buildRefusal(409, 'fixture_closed'));
+  await downloadMatch(runtime, 'fixture-1');
+
+  await uploadNextBatch(runtime);
+
+  expect(batches).toMatchObject([{ fixtureStartsAt: buildFixture().startsAt }]);
+});
+
+it('keeps a downloaded match read-only when a refresh finds it reassigned', async () => {
+  const runtime = await createSignedInRuntime();
+  await downloadMatch(runtime, 'fixture-1');
+  stubRoute('get', '/referee/matches/:id', () => buildRefusal(403, 'fixture_reassigned'));
+
+  await syncAssignments(runtime, []);
+
+  expect(describeMatches(runtime)).toEqual({ 'fixture-1': 'fixture_reassigned' });
+});
+
+it('uploads from the background task, with no UI', async () => {
+  const runtime = await createRuntimeWithStartedMatches('a', 'b');
+
+  await runBackgroundSync(runtime.services);
+
+  expect(describeMatches(runtime)).toEqual({ a: 'synced', b: 'synced' });
 });

@@ -3,6 +3,7 @@ import { hasUnsyncedEvents, type LoggedEvent } from '@domain/match/matchState';
 
 import { isRefusal } from '../api/apiError';
 import { refereeApi } from '../api/refereeApi';
+import { sendMutation } from '../api/sendMutation';
 import type { Runtime } from '../runtime';
 import { selectSignedInUserId } from '../store/sessionSlice';
 import { toApiEvent } from './matchSql';
@@ -24,11 +25,13 @@ export async function uploadNextBatch({ store, matchLog }: Runtime): Promise<boo
     return false;
   }
   const batch = match.events.filter(event => !event.isSynced).slice(0, MAX_BATCH_SIZE);
-  const body = { fixtureId: match.fixture.id, events: batch.map(toApiEvent) };
+  const body = {
+    fixtureId: match.fixture.id,
+    fixtureStartsAt: match.fixture.startsAt,
+    events: batch.map(toApiEvent),
+  };
   try {
-    await store
-      .dispatch(refereeApi.endpoints.uploadMatchEvents.initiate(body, { track: false }))
-      .unwrap();
+    await sendMutation(store, refereeApi.endpoints.uploadMatchEvents, body);
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;

@@ -1,4 +1,5 @@
 import { notificationApi } from '../api/notificationApi';
+import { sendMutation } from '../api/sendMutation';
 import { combineUnsubscribes } from '../emitter';
 import { runInBackground } from '../logging';
 import type { Runtime } from '../runtime';
@@ -17,9 +18,7 @@ export function createPushRegistration({ services, store }: QueueDependencies): 
         return false;
       }
       const token = await services.push.register();
-      await store
-        .dispatch(notificationApi.endpoints.registerPushToken.initiate({ token }, { track: false }))
-        .unwrap();
+      await sendMutation(store, notificationApi.endpoints.registerPushToken, { token });
       registeredSessionToken = sessionToken;
       return true;
     },

@@ -42,7 +42,8 @@ export class SocketClient {
     }
     const url = `${this.services.apiUrl.replace(/^http/, 'ws')}/ws`;
     const socket: Socket = this.services.openSocket(url, [PROTOCOL, `bearer.${this.token}`], {
-      onOpen: () => this.socket === socket && this.handleOpen(),
+      // On Android, close() has no effect on a socket that is still connecting.
+      onOpen: () => (this.socket === socket ? this.handleOpen() : socket.close()),
       onText: text => this.socket === socket && this.handleFrame(JSON.parse(text) as ServerFrame),
       onClose: () => this.socket === socket && this.handleFailure(),
     });

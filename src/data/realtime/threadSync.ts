@@ -2,6 +2,7 @@ import type { Message, User } from '@apiTypes';
 import { shallowEqual } from 'react-redux';
 
 import { isRefusal } from '../api/apiError';
+import { sendMutation } from '../api/sendMutation';
 import { threadApi } from '../api/threadApi';
 import { combineUnsubscribes } from '../emitter';
 import { Mutex } from '../mutex';
@@ -21,8 +22,6 @@ import {
 } from '../store/threadsSlice';
 import type { SyncScheduler, SyncSource } from '../sync/syncScheduler';
 import type { SocketClient, SocketEvent } from './socketClient';
-
-const UNTRACKED = { track: false };
 
 /** Keeps the cached thread of each of the user's squads equal to the server's. */
 export class ThreadSync implements SyncSource {
@@ -83,9 +82,10 @@ export class ThreadSync implements SyncSource {
   loadOlderPage(squadId: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const before = this.getThread(squadId)?.messages[0]?.position;
-      const page = await this.store
-        .dispatch(threadApi.endpoints.listMessages.initiate({ squadId, before }, UNTRACKED))
-        .unwrap();
+      const page = await sendMutation(this.store, threadApi.endpoints.listMessages, {
+        squadId,
+        before,
+      });
       const hasMissedChanges = page.sequence < (this.getThread(squadId)?.sequence ?? 0);
       this.store.dispatch(olderPageReceived({ squadId, page }));
       if (hasMissedChanges) {
@@ -98,7 +98,7 @@ export class ThreadSync implements SyncSource {
     this.store.dispatch(threadRead({ squadId, position }));
     // After a failure, the next loadChanges sends the marker again.
     void this.store.dispatch(
-      threadApi.endpoints.advanceReadMarker.initiate({ squadId, position }, UNTRACKED),
+      threadApi.endpoints.advanceReadMarker.initiate({ squadId, position }, { track: false }),
     );
   }
 
@@ -110,21 +110,17 @@ export class ThreadSync implements SyncSource {
     const { dispatch } = this.store;
     const thread = this.getThread(squadId);
     if (!thread) {
-      const page = await dispatch(
-        threadApi.endpoints.listMessages.initiate({ squadId }, UNTRACKED),
-      ).unwrap();
+      const page = await sendMutation(this.store, threadApi.endpoints.listMessages, { squadId });
       // The user can sign out, or leave the squad, during the request.
       if (this.squadIds.includes(squadId)) {
         dispatch(latestPageReceived({ squadId, page }));
       }
       return;
     }
-    const page = await dispatch(
-      threadApi.endpoints.listMessageChanges.initiate(
-        { squadId, after: thread.sequence },
-        UNTRACKED,
-      ),
-    ).unwrap();
+    const page = await sendMutation(this.store, threadApi.endpoints.listMessageChanges, {
+      squadId,
+      after: thread.sequence,
+    });
     if (page.sequence < thread.sequence) {
       // The server was restored from a backup, so the cache has messages that no longer exist.
       dispatch(threadsRestricted(this.squadIds.filter(id => id !== squadId)));
@@ -142,13 +138,12 @@ export class ThreadSync implements SyncSource {
 
   private applyUser(user: User | undefined): void {
     const squadIds = user?.squads.filter(squad => squad.isMember).map(squad => squad.id) ?? [];
-    if (shallowEqual(squadIds, this.squadIds)) {
-      return;
-    }
-    this.squadIds = squadIds;
-    this.staleSquadIds.clear();
     if (user) {
       this.store.dispatch(threadsRestricted(squadIds));
+    }
+    if (!shallowEqual(squadIds, this.squadIds)) {
+      this.squadIds = squadIds;
+      this.staleSquadIds.clear();
       this.joinThreads();
     }
   }

@@ -19,7 +19,7 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export interface MonotonicTime {
+interface MonotonicTime {
   /** Milliseconds since boot, sleep included. Comparable only between equal values of `bootId`. */
   monotonicMs: number;
   bootId: string;

@@ -17,7 +17,7 @@ export interface CachedThread {
 
 export type QueuedPost = Required<MessageDraft>;
 
-export interface RefusedPost extends QueuedPost {
+interface RefusedPost extends QueuedPost {
   errorCode: string;
 }
 

@@ -2,15 +2,15 @@ import type {
   Answer,
   Availability,
   AvailabilityRequest,
-  Fixture,
   Game,
   Person,
   SelectionRequest,
   SquadMember,
 } from '@apiTypes';
-import { getAvailabilityKey } from '@domain/availability';
+import { type FixtureOutline, getAvailabilityKey } from '@domain/availability';
 
 import { availabilityApi } from '../api/availabilityApi';
+import { sendMutation } from '../api/sendMutation';
 import type { Runtime } from '../runtime';
 import { serverDataChanged } from '../store/connectionSlice';
 import { type Notice, noticeAdded } from '../store/noticesSlice';
@@ -31,11 +31,10 @@ export function createAnswerQueue({
       getKey: item => getAvailabilityKey(item.fixtureId, item.personId),
       sendItem: async item => {
         const sentAt = new Date(services.clock.getWallTimeMs()).toISOString();
-        const request = availabilityApi.endpoints.setAvailability.initiate(
-          { ...item, sentAt },
-          { track: false },
+        cacheAvailability(
+          store,
+          await sendMutation(store, availabilityApi.endpoints.setAvailability, { ...item, sentAt }),
         );
-        cacheAvailability(store, await store.dispatch(request).unwrap());
       },
       handleRefusal: ({ fixtureStartsAt }, { code }) =>
         reportRefusal(store, { kind: 'answer', errorCode: code, fixtureStartsAt }),
@@ -47,7 +46,7 @@ export function createAnswerQueue({
 
 export function queueAnswer(
   { queues, services, store }: Runtime,
-  fixture: Fixture,
+  fixture: FixtureOutline,
   person: Person,
   answer: Answer,
 ): void {
@@ -67,8 +66,10 @@ export function createSelectionQueue({
       storageKey: 'queue:selections:v1',
       getKey: item => getAvailabilityKey(item.fixtureId, item.personId),
       sendItem: async item => {
-        const request = availabilityApi.endpoints.setSelection.initiate(item, { track: false });
-        cacheAvailability(store, await store.dispatch(request).unwrap());
+        cacheAvailability(
+          store,
+          await sendMutation(store, availabilityApi.endpoints.setSelection, item),
+        );
       },
       handleRefusal: ({ fixtureStartsAt }, { code }) =>
         reportRefusal(store, { kind: 'selection', errorCode: code, fixtureStartsAt }),
@@ -80,7 +81,7 @@ export function createSelectionQueue({
 
 export function queueSelection(
   { queues, store }: Runtime,
-  fixture: Fixture,
+  fixture: FixtureOutline,
   person: Person,
   selection: Pick<QueuedSelection, 'squadId' | 'selected'>,
 ): void {
@@ -90,7 +91,7 @@ export function queueSelection(
 }
 
 function toWriteTarget(
-  fixture: Fixture,
+  fixture: FixtureOutline,
   person: Person,
 ): Omit<QueuedAnswer, 'answer' | 'answeredAt'> {
   return {
@@ -101,7 +102,11 @@ function toWriteTarget(
   };
 }
 
-function reportStorageFailure(store: AppStore, kind: Notice['kind'], fixture: Fixture): void {
+function reportStorageFailure(
+  store: AppStore,
+  kind: Notice['kind'],
+  fixture: FixtureOutline,
+): void {
   store.dispatch(
     noticeAdded({ kind, errorCode: 'storage_failed', fixtureStartsAt: fixture.startsAt }),
   );

@@ -2,6 +2,7 @@ import type { NotificationSettings } from '@apiTypes';
 
 import { accountApi } from '../api/accountApi';
 import { notificationApi } from '../api/notificationApi';
+import { sendMutation } from '../api/sendMutation';
 import { serverDataChanged } from '../store/connectionSlice';
 import { noticeAdded } from '../store/noticesSlice';
 import { type QueueDependencies, WriteQueue } from './writeQueue';
@@ -17,13 +18,11 @@ export function createSettingsQueue({
       storageKey: 'queue:notificationSettings:v1',
       getKey: () => 'settings',
       sendItem: async notificationSettings => {
-        await store
-          .dispatch(
-            notificationApi.endpoints.setNotificationSettings.initiate(notificationSettings, {
-              track: false,
-            }),
-          )
-          .unwrap();
+        await sendMutation(
+          store,
+          notificationApi.endpoints.setNotificationSettings,
+          notificationSettings,
+        );
         store.dispatch(
           accountApi.util.updateQueryData('getProfile', undefined, user => ({
             ...user,

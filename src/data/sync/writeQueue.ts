@@ -9,7 +9,7 @@ import type { SyncScheduler, SyncSource } from './syncScheduler';
 
 export type QueueDependencies = Pick<Runtime, 'services' | 'store' | 'persistor' | 'scheduler'>;
 
-export interface QueueDefinition<Item> {
+interface QueueDefinition<Item> {
   /** Includes the format version of the stored items. */
   storageKey: string;
   /** A new item replaces a queued one with the same key. */

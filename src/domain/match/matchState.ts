@@ -17,7 +17,7 @@ export interface LocalMatch extends MatchDetails {
   refusalCode: string | null;
 }
 
-export type MatchPhase = 'notStarted' | 'running' | 'paused' | 'halfTime' | 'ended';
+type MatchPhase = 'notStarted' | 'running' | 'paused' | 'halfTime' | 'ended';
 
 export interface MatchState {
   phase: MatchPhase;

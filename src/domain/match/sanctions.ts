@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 import type { MatchAction } from './matchActions';
 import type { LoggedEvent, MatchDetails, MatchState } from './matchState';
 
-export interface Dismissal {
+interface Dismissal {
   card: LoggedEvent;
   /** Playing time until the player may return. It is negative afterwards. */
   remainingMs: number;

@@ -1,8 +1,8 @@
 import '@ui/shared/i18n/i18n';
 
-import { startBackgroundWork } from '@data/backgroundWork';
 import { loadRuntime, type Runtime } from '@data/runtime';
 import type { Services } from '@data/services/services';
+import { startWatchers } from '@data/watchers';
 import { RefereeEffects } from '@ui/features/referee/components/RefereeEffects';
 import { RuntimeContext, useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { ThemeProvider } from '@ui/shared/theme/theme';
@@ -44,7 +44,7 @@ function RuntimeProvider({ services, children }: PropsWithChildren<AppProps>): R
   useEffect(() => {
     loadRuntime(services).then(setRuntime, setLoadError);
   }, [services]);
-  useEffect(() => runtime && startBackgroundWork(runtime), [runtime]);
+  useEffect(() => runtime && startWatchers(runtime), [runtime]);
 
   if (loadError) {
     throw loadError;

@@ -37,7 +37,9 @@ SELECT m.squad_id, 'user' AS person_kind, u.id AS person_id, u.name AS person_na
 FROM squad_members m JOIN users u ON u.id = m.user_id
 UNION ALL
 SELECT m.squad_id, 'child', c.id, c.name, c.parent_user_id, false
-FROM squad_members m JOIN children c ON c.id = m.child_id;
+FROM squad_members m JOIN children c ON c.id = m.child_id
+-- Without this condition, the planner expects every member to match when there are no children.
+WHERE m.child_id IS NOT NULL;
 
 CREATE TABLE availabilities (
     fixture_id uuid NOT NULL REFERENCES fixtures ON DELETE CASCADE,

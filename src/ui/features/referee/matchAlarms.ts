@@ -5,7 +5,7 @@ import { listDismissals } from '@domain/match/sanctions';
 import { describeMatchup } from '@ui/features/fixtures/fixtureText';
 import { t } from 'i18next';
 
-import { describePlayer, toLoggedFixture } from './matchText';
+import { describePlayer, hideChildName, toLoggedFixture } from './matchText';
 
 /** Returns the future alarms of a running match: the end of the half, and each return from a blue card. */
 export function listMatchAlarms(match: LocalMatch, now: DeviceTime): Alarm[] {
@@ -24,7 +24,7 @@ export function listMatchAlarms(match: LocalMatch, now: DeviceTime): Alarm[] {
     },
     ...listDismissals(match, state, clockMs).map(({ card, remainingMs }) => ({
       id: card.id,
-      title: t('referee.alarm.dismissal', { player: describePlayer(match, card) }),
+      title: t('referee.alarm.dismissal', { player: describePlayer(match, hideChildName(card)) }),
       body,
       delayMs: remainingMs,
     })),

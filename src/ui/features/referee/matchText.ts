@@ -71,15 +71,17 @@ export function describeEvent(
   };
 }
 
+export function hideChildName(event: LoggedEvent): LoggedEvent {
+  return event.player?.kind === 'child'
+    ? { ...event, player: undefined, playerLabel: t('referee.juniorPlayer') }
+    : event;
+}
+
 /** Returns the log as text that can leave the app: a child is "Junior player". */
 export function describePublicLog(match: LocalMatch): string {
   const state = computeMatchState(match.events);
   const lines = state.standingEvents.map(event => {
-    const publicEvent =
-      event.player?.kind === 'child'
-        ? { ...event, player: undefined, playerLabel: t('referee.juniorPlayer') }
-        : event;
-    const { title, subtitle } = describeEvent(match, state, publicEvent);
+    const { title, subtitle } = describeEvent(match, state, hideChildName(event));
     return `${subtitle}: ${title}`;
   });
   return [describeFixture(toLoggedFixture(match)), ...lines].join('\n');

@@ -1,12 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Tone, TONES } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
@@ -27,8 +22,7 @@ interface BannerProps {
 export function Banner({ tone, icon, message, action, style }: BannerProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const { background, foreground } = TONES[tone];
-  // The alert role alone is not announced on iOS or Android.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <Row role="alert" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       {!isLargeText && <Icon name={icon} color={foreground} size={22} />}

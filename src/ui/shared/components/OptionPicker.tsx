@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { ListGroup, useCardStyles } from './Card';
 import { Icon } from './Icon';
 import { ChoiceRow } from './ListRow';
-import type { Option } from './SegmentedControl';
+import type { Option } from './option';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 

@@ -12,10 +12,12 @@ import { StackHeader } from './StackHeader';
 interface ScreenProps extends PropsWithChildren {
   /** The screen starts with a Hero, which extends under the status bar. */
   hasHero?: boolean;
+  /** The side tab bar covers the left inset. */
+  hasSideBar?: boolean;
 }
 
 /** The root of every screen: background, safe area and status bar. */
-export function Screen({ hasHero, children }: ScreenProps): ReactNode {
+export function Screen({ hasHero, hasSideBar, children }: ScreenProps): ReactNode {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -28,7 +30,10 @@ export function Screen({ hasHero, children }: ScreenProps): ReactNode {
           backgroundColor: hasHero ? colors.heroStart : colors.background,
         }}
       />
-      <Column fill style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      <Column
+        fill
+        style={{ paddingLeft: hasSideBar ? 0 : insets.left, paddingRight: insets.right }}
+      >
         {children}
       </Column>
     </Column>
@@ -49,8 +54,9 @@ export function TabScreen({
   isFullWidth,
   children,
 }: TitledScreenProps): ReactNode {
+  const { isWide } = useTheme();
   return (
-    <Screen>
+    <Screen hasSideBar={isWide}>
       <Column fill style={!isFullWidth && layoutStyles.readable}>
         <Row wrap justify="space-between" style={styles.tabHeader}>
           <AppText variant="title" role="heading" style={styles.tabTitle}>

@@ -4,14 +4,8 @@ import { View } from 'react-native';
 import { createStylesHook } from '../theme/theme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import type { Option } from './option';
 import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-  leading?: ReactNode;
-}
 
 interface SegmentedControlProps<Value> {
   options: Option<Value>[];

@@ -12,6 +12,7 @@ import { IconButton } from './IconButton';
 import { layoutStyles, Row } from './Stack';
 
 const SLIDE_DISTANCE = 48;
+const MIN_PINNED_FRAME_WINDOW_HEIGHT = 500;
 const MIN_PINNED_HEADER_WINDOW_HEIGHT = 720;
 
 interface SheetProps extends PropsWithChildren {
@@ -32,11 +33,21 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { textScale } = useTheme();
-  const isHeaderPinned =
-    useWindowDimensions().height >= MIN_PINNED_HEADER_WINDOW_HEIGHT * textScale;
+  const { height } = useWindowDimensions();
+  // In a shorter window, the keyboard would leave no room between the title and the footer.
+  const isFramePinned = height >= MIN_PINNED_FRAME_WINDOW_HEIGHT;
+  const isHeaderPinned = height >= MIN_PINNED_HEADER_WINDOW_HEIGHT * textScale;
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
+  const titleRow = (
+    <Row style={isFramePinned && styles.header}>
+      <AppText variant="heading" role="heading" style={layoutStyles.fill}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
   return (
     <Modal
       transparent
@@ -65,12 +76,7 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
             slideStyle,
           ]}
         >
-          <Row style={styles.header}>
-            <AppText variant="heading" role="heading" style={layoutStyles.fill}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
+          {isFramePinned && titleRow}
           {header && isHeaderPinned && (
             <View style={[styles.content, styles.pinnedHeader]}>{header}</View>
           )}
@@ -79,10 +85,12 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
+            {!isFramePinned && titleRow}
             {!isHeaderPinned && header}
             {children}
+            {!isFramePinned && footer}
           </ScrollView>
-          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+          {footer && isFramePinned && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
+import { FieldError } from '../components/FieldError';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Stack';
 import { createStylesHook, useTheme } from '../theme/theme';
@@ -78,17 +78,6 @@ export function TextField<Values extends FieldValues>({
       {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
     </Column>
   );
-}
-
-export function FieldError({ message }: { message?: string }): ReactNode {
-  return message ? (
-    <Row gap="xs" role="alert" aria-live="polite">
-      <Icon name="alert-circle-outline" color="danger" size={18} />
-      <AppText variant="caption" color="danger">
-        {message}
-      </AppText>
-    </Row>
-  ) : null;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

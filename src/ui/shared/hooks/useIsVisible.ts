@@ -1,5 +1,4 @@
 import { selectIsForeground } from '@data/store/connectionSlice';
-import {} from '@data/store/selectors';
 import { useIsFocused } from '@react-navigation/native';
 
 import { useAppSelector } from './useRuntime';

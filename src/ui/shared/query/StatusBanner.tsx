@@ -1,6 +1,6 @@
+import { isRefusal } from '@data/api/apiError';
 import { selectIsOnline } from '@data/store/connectionSlice';
 import { noticeDismissed } from '@data/store/noticesSlice';
-import {} from '@data/store/selectors';
 import { formatDeviceTime, formatTimestamp } from '@domain/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function StatusBanner({ queries }: StatusBannerProps): ReactNode {
     );
   }
   const staleTimes = queries
-    .filter(query => !isOnline || query.error !== undefined)
+    .filter(query => !isOnline || (query.error !== undefined && !isRefusal(query.error)))
     .flatMap(query => query.fulfilledTimeStamp ?? []);
   if (staleTimes.length === 0) {
     return null;

@@ -9,11 +9,11 @@ import { useAction } from '@ui/shared/hooks/useAction';
 import { useProfileQuery } from '@ui/shared/hooks/useProfile';
 import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import {} from '@ui/shared/query/queryState';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenJoinClub } from '../hooks/useOnboarding';
 import { useSendCode } from '../hooks/useSendCode';
 
 interface MemberGateProps extends PropsWithChildren {
@@ -60,14 +60,14 @@ export function MemberGate({
 
 function MembershipPlaceholder({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openJoinClub = useOpenJoinClub(user);
   const browseFixtures = useBrowseFixturesAction();
   const sendCode = useSendCode();
   const confirmation = useAction(() => sendCode(user.email));
   const joinClub = {
     label: t('auth.joinClub.title'),
     variant: 'primary',
-    onPress: () => navigation.navigate('JoinClub'),
+    onPress: openJoinClub,
   } as const;
   const club = user.membership?.clubName;
 

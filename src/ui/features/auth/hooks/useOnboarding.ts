@@ -1,4 +1,4 @@
-import type { Session } from '@apiTypes';
+import type { Session, User } from '@apiTypes';
 import { startSession } from '@data/session';
 import { CommonActions, type RouteProp, useRoute } from '@react-navigation/native';
 import {
@@ -59,4 +59,13 @@ export function useFinishStep(): () => void {
       navigation.goBack();
     }
   };
+}
+
+/** Returns a function that opens Join club, after asking for a name if the user has none. */
+export function useOpenJoinClub(user: User): () => void {
+  const navigation = useAppNavigation();
+  return () =>
+    user.name === ''
+      ? navigation.navigate('EditProfile', { nextSteps: ['JoinClub'] })
+      : navigation.navigate('JoinClub');
 }

@@ -1,5 +1,4 @@
 import { selectIsOnline } from '@data/store/connectionSlice';
-import {} from '@data/store/selectors';
 import { IconLabel } from '@ui/shared/components/IconLabel';
 import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import type { ColorName } from '@ui/shared/theme/colors';

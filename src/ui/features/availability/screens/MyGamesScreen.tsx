@@ -5,7 +5,6 @@ import { TabScreen } from '@ui/shared/components/Screen';
 import { AgendaSkeleton } from '@ui/shared/components/Skeleton';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { ReactNode } from 'react';

@@ -1,12 +1,12 @@
 import type { User } from '@apiTypes';
 import { useWithdrawMembershipMutation } from '@data/api/accountApi';
-import { useAppNavigation } from '@ui/app/navigation/routes';
+import { useOpenJoinClub } from '@ui/features/auth/hooks/useOnboarding';
 import { useSendCode } from '@ui/features/auth/hooks/useSendCode';
 import { ListGroup } from '@ui/shared/components/Card';
 import { ConfirmSheet } from '@ui/shared/components/ConfirmSheet';
+import { FieldError } from '@ui/shared/components/FieldError';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { SectionHeading } from '@ui/shared/components/SectionHeading';
-import { FieldError } from '@ui/shared/forms/TextField';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 /** The steps that remain before approval. An approved member's club is on the ProfileCard. */
 export function ClubSection({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openJoinClub = useOpenJoinClub(user);
   const sendCode = useSendCode();
   const confirmation = useAction(() => sendCode(user.email));
   const withdrawal = useDisclosure();
@@ -50,7 +50,7 @@ export function ClubSection({ user }: { user: User }): ReactNode {
           <ListRow
             icon="shield-plus-outline"
             title={t(membership ? 'auth.gate.applyAgain' : 'auth.joinClub.title')}
-            onPress={() => navigation.navigate('JoinClub')}
+            onPress={openJoinClub}
           />
         )}
       </ListGroup>

@@ -5,7 +5,6 @@ import { ListSkeleton } from '@ui/shared/components/Skeleton';
 import { useProfileQuery } from '@ui/shared/hooks/useProfile';
 import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { ReactNode } from 'react';

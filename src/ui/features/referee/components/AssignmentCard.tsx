@@ -9,8 +9,8 @@ import {
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { DatedSummary } from '@ui/shared/components/DatedSummary';
+import { FieldError } from '@ui/shared/components/FieldError';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { FieldError } from '@ui/shared/forms/TextField';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import type { ReactNode } from 'react';

@@ -53,17 +53,17 @@ export function ReadOnlyMatch({
             onPress={() => shareText(describePublicLog(match))}
           />
           <EventLog match={match} state={computeMatchState(match.events)} />
-          <ListGroup>
-            <ListRow
-              icon="delete-outline"
-              title={t('referee.readOnly.remove')}
-              isDestructive
-              trailing={null}
-              onPress={removal.open}
-            />
-          </ListGroup>
         </>
       )}
+      <ListGroup>
+        <ListRow
+          icon="delete-outline"
+          title={t('referee.readOnly.remove')}
+          isDestructive
+          trailing={null}
+          onPress={removal.open}
+        />
+      </ListGroup>
       {removal.isOpen && (
         <ConfirmSheet
           title={t('referee.readOnly.removeTitle')}

@@ -1,7 +1,6 @@
 import { runInBackground } from '@data/logging';
 import { readDeviceTime } from '@data/matchEventLog/matchLog';
 import { selectIsForeground } from '@data/store/connectionSlice';
-import {} from '@data/store/selectors';
 import { computeMatchState, isInProgress } from '@domain/match/matchState';
 import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { type ReactNode, useEffect } from 'react';

@@ -1,5 +1,4 @@
 import { selectIsOnline } from '@data/store/connectionSlice';
-import {} from '@data/store/selectors';
 import { selectIsSignedIn } from '@data/store/sessionSlice';
 import { hasUnsyncedEvents, type LocalMatch } from '@domain/match/matchState';
 import { Badge } from '@ui/shared/components/Badge';

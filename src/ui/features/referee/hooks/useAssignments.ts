@@ -15,7 +15,6 @@ export interface Assignment {
 }
 
 interface Assignments {
-  isReferee: boolean;
   query: QueryState<Fixture[]>;
   /** The server's list and every downloaded match, soonest first. */
   assignments: Assignment[];
@@ -33,14 +32,11 @@ export function useAssignments(): Assignments {
     ...matches.map(match => ({ fixture: match.fixture, match })),
     ...notDownloaded.map(fixture => ({ fixture })),
   ];
-  return {
-    isReferee,
-    query,
-    assignments: assignments.sort((a, b) => compareKickOffs(a.fixture, b.fixture)),
-  };
+  return { query, assignments: assignments.sort((a, b) => compareKickOffs(a.fixture, b.fixture)) };
 }
 
 export function useIsReferee(): boolean {
-  const hasRole = useUser()?.roles.includes('referee') === true;
-  return useLocalMatches().length > 0 || hasRole;
+  const user = useUser();
+  const hasMatches = useLocalMatches().length > 0;
+  return user !== undefined && (hasMatches || user.roles.includes('referee'));
 }

@@ -6,7 +6,6 @@ import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
 import { SectionedList } from '@ui/shared/components/SectionedList';
 import { AgendaSkeleton } from '@ui/shared/components/Skeleton';
 import { QueryContent } from '@ui/shared/query/QueryContent';
-import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import { t } from 'i18next';
@@ -21,12 +20,12 @@ function isFinished({ fixture, match }: Assignment): boolean {
   return (match ? toLoggedFixture(match) : fixture).status === 'final';
 }
 
-function needsAttention({ match }: Assignment): boolean {
+function hasUnsyncedMatch({ match }: Assignment): boolean {
   return match !== undefined && hasUnsyncedEvents(match);
 }
 
 function getSectionTitle(assignment: Assignment): string {
-  if (needsAttention(assignment)) {
+  if (hasUnsyncedMatch(assignment)) {
     return t('referee.home.unsynced');
   }
   return isFinished(assignment)
@@ -35,7 +34,7 @@ function getSectionTitle(assignment: Assignment): string {
 }
 
 function getSectionIndex(assignment: Assignment): number {
-  return needsAttention(assignment) ? 0 : 1 + Number(isFinished(assignment));
+  return hasUnsyncedMatch(assignment) ? 0 : 1 + Number(isFinished(assignment));
 }
 
 export function RefereeHomeScreen(): ReactNode {

@@ -1,4 +1,4 @@
-import type { Fixture, Squad } from '@apiTypes';
+import type { Squad, SquadFixture } from '@apiTypes';
 import { countReplies } from '@domain/availability';
 import { useQueuedAvailability } from '@ui/features/availability/hooks/useQueuedAvailability';
 import { Badge } from '@ui/shared/components/Badge';
@@ -9,7 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { RemindButton } from './RemindButton';
 import { ReplyCounts } from './ReplyCounts';
 
-export function ConvenorSummary({ squad, fixture }: { squad: Squad; fixture: Fixture }): ReactNode {
+export function ConvenorSummary({
+  squad,
+  fixture,
+}: {
+  squad: Squad;
+  fixture: SquadFixture;
+}): ReactNode {
   const { t } = useTranslation();
   const applyQueued = useQueuedAvailability();
   const members = squad.members.map(member => applyQueued(member, fixture.id));

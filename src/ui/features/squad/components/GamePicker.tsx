@@ -1,11 +1,10 @@
-import type { Fixture, Squad } from '@apiTypes';
+import type { Squad, SquadFixture } from '@apiTypes';
 import { formatTimestamp } from '@domain/time';
-import { describeOpponent } from '@ui/features/fixtures/fixtureText';
 import { AppText } from '@ui/shared/components/AppText';
 import { Icon } from '@ui/shared/components/Icon';
 import { IconLabel } from '@ui/shared/components/IconLabel';
+import type { Option } from '@ui/shared/components/option';
 import { OptionSheet } from '@ui/shared/components/OptionPicker';
-import type { Option } from '@ui/shared/components/SegmentedControl';
 import { Column, Row } from '@ui/shared/components/Stack';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
@@ -14,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 interface GamePickerProps {
   squad: Squad;
-  fixture?: Fixture;
+  fixture?: SquadFixture;
   onChange: (fixtureId: string) => void;
 }
 
@@ -26,9 +25,9 @@ export function GamePicker({ squad, fixture, onChange }: GamePickerProps): React
       <IconLabel icon="calendar-blank" color="textSecondary" label={t('availability.emptyTitle')} />
     );
   }
-  const toOption = (game: Fixture): Option<string> => ({
+  const toOption = (game: SquadFixture): Option<string> => ({
     value: game.id,
-    label: describeOpponent(game, squad.id),
+    label: `${t('fixtures.versus')} ${game.opponentName}`,
     description: formatTimestamp(game.startsAt, 'dateAndTime'),
   });
   const { label, description } = toOption(fixture);

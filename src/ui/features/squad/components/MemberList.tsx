@@ -1,4 +1,4 @@
-import type { Fixture, Squad, SquadMember } from '@apiTypes';
+import type { Squad, SquadFixture, SquadMember } from '@apiTypes';
 import { queueSelection } from '@data/sync/availabilityQueues';
 import { isAvailabilityOpen } from '@domain/availability';
 import { DelayedSyncStatus } from '@ui/features/availability/components/SyncStatus';
@@ -62,7 +62,7 @@ export function MemberList({
 
 interface MemberRowProps extends WithSyncState<SquadMember> {
   squadId: string;
-  fixture?: Fixture;
+  fixture?: SquadFixture;
   canPick: boolean;
   isOpen: boolean;
 }

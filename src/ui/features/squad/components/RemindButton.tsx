@@ -1,10 +1,10 @@
-import type { Fixture, Squad } from '@apiTypes';
+import type { Squad, SquadFixture } from '@apiTypes';
 import { useRemindSquadMutation } from '@data/api/availabilityApi';
 import { isAvailabilityOpen } from '@domain/availability';
 import { formatDeviceTime, HOUR_MS } from '@domain/time';
 import { AppText } from '@ui/shared/components/AppText';
 import { Button } from '@ui/shared/components/Button';
-import { FieldError } from '@ui/shared/forms/TextField';
+import { FieldError } from '@ui/shared/components/FieldError';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useUser } from '@ui/shared/hooks/useProfile';
@@ -13,7 +13,13 @@ import { useTranslation } from 'react-i18next';
 
 const MIN_REMINDER_INTERVAL_MS = 12 * HOUR_MS;
 
-export function RemindButton({ squad, fixture }: { squad: Squad; fixture: Fixture }): ReactNode {
+export function RemindButton({
+  squad,
+  fixture,
+}: {
+  squad: Squad;
+  fixture: SquadFixture;
+}): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNow();
   const user = useUser();
@@ -28,10 +34,10 @@ export function RemindButton({ squad, fixture }: { squad: Squad; fixture: Fixtur
   ).length;
   const sentAtMs =
     fulfilledTimeStamp ?? (squad.lastReminderAt ? Date.parse(squad.lastReminderAt) : undefined);
-  const isTooSoon = sentAtMs !== undefined && nowMs < sentAtMs + MIN_REMINDER_INTERVAL_MS;
+  const isRateLimited = sentAtMs !== undefined && nowMs < sentAtMs + MIN_REMINDER_INTERVAL_MS;
   return (
     <>
-      {count > 0 && !isTooSoon && isAvailabilityOpen(fixture, nowMs) && (
+      {count > 0 && !isRateLimited && isAvailabilityOpen(fixture, nowMs) && (
         <Button
           label={t('squad.remind', { count })}
           icon="bell-ring"
@@ -42,7 +48,7 @@ export function RemindButton({ squad, fixture }: { squad: Squad; fixture: Fixtur
       )}
       {sentAtMs !== undefined && (
         <AppText variant="caption" align="center">
-          {t(isTooSoon && count > 0 ? 'squad.remindedRecently' : 'squad.reminded', {
+          {t(isRateLimited && count > 0 ? 'squad.remindedRecently' : 'squad.reminded', {
             time: formatDeviceTime(sentAtMs, nowMs),
           })}
         </AppText>

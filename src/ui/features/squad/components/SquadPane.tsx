@@ -6,7 +6,6 @@ import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { ListSkeleton, RowsSkeleton } from '@ui/shared/components/Skeleton';
 import { Column } from '@ui/shared/components/Stack';
 import { QueryContent, QueryFallback } from '@ui/shared/query/QueryContent';
-import {} from '@ui/shared/query/queryState';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { PropsWithChildren, ReactNode } from 'react';

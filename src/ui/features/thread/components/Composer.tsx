@@ -1,13 +1,11 @@
-import type { RootState } from '@data/store/store';
-import { draftSaved } from '@data/store/threadsSlice';
 import { MAX_MESSAGE_LENGTH } from '@domain/messages';
 import { countCodePoints } from '@domain/text';
 import { AppText } from '@ui/shared/components/AppText';
+import { FieldError } from '@ui/shared/components/FieldError';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Column, Row } from '@ui/shared/components/Stack';
-import { FieldError } from '@ui/shared/forms/TextField';
 import { useAction } from '@ui/shared/hooks/useAction';
-import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
+import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import { createStylesHook, useTheme } from '@ui/shared/theme/theme';
 import { getTextStyle, RADIUS, SPACING, TOUCH_TARGET } from '@ui/shared/theme/tokens';
 import type { ReactNode } from 'react';
@@ -15,6 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { v4 as createUuid } from 'uuid';
+
+import { useDraft } from '../hooks/useDraft';
 
 const COUNTER_THRESHOLD = 900;
 
@@ -29,17 +29,15 @@ export function Composer({
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { queues, store } = useRuntime();
-  const selectDraft = (state: RootState): string => state.threads.drafts[squadId] ?? '';
-  const draft = useAppSelector(selectDraft);
-  const setDraft = (text: string): void => void store.dispatch(draftSaved({ squadId, text }));
+  const { queues } = useRuntime();
+  const [draft, setDraft] = useDraft(squadId);
   const length = countCodePoints(draft.trim());
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
   const post = useAction(async () => {
     await queues.posts.enqueueItem({ squadId, clientId: createUuid(), text: draft.trim() });
     // Keeps anything that was typed while the post was being stored.
-    setDraft(selectDraft(store.getState()).slice(draft.length));
+    setDraft(text => text.slice(draft.length));
     onPosted();
   });
   return (

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
-import { Bubble } from './Bubble';
+import { MessageBubble } from './MessageBubble';
 
 const DELETE_ACTION = 'delete';
 
@@ -71,7 +71,7 @@ export const MessageRow = memo(function MessageRow({
         {!isOwn && (
           <View style={styles.avatar}>{endsGroup && <Avatar name={message.authorName} />}</View>
         )}
-        <Bubble
+        <MessageBubble
           text={message.text}
           isOwn={isOwn}
           authorName={startsGroup && !isOwn ? message.authorName : undefined}
@@ -87,7 +87,7 @@ export function QueuedPostRow({ post }: { post: QueuedPost }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={[styles.row, styles.ownRow]}>
-      <Bubble
+      <MessageBubble
         text={post.text}
         isOwn
         status={t('availability.waiting')}

@@ -5,7 +5,7 @@ export const errors = {
   child_limit_reached: 'You can add up to 10 children.',
   email_taken: 'That email already has an account. Sign in instead.',
   event_log_conflict: 'Another device has also recorded this match.',
-  fixture_closed: 'The association has postponed, cancelled or decided this match.',
+  fixture_closed: 'The association has moved, called off or decided this match.',
   fixture_reassigned: 'This match has been given to another referee.',
   fixture_moved: 'The game has moved to another day, so please check it again.',
   forbidden: "You don't have access to that. Ask your convenor if this looks wrong.",

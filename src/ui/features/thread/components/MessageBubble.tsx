@@ -8,7 +8,7 @@ import { SPACING } from '@ui/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-interface BubbleProps {
+interface MessageBubbleProps {
   text: string;
   isOwn: boolean;
   authorName?: string;
@@ -16,7 +16,13 @@ interface BubbleProps {
   statusIcon?: IconName;
 }
 
-export function Bubble({ text, isOwn, authorName, status, statusIcon }: BubbleProps): ReactNode {
+export function MessageBubble({
+  text,
+  isOwn,
+  authorName,
+  status,
+  statusIcon,
+}: MessageBubbleProps): ReactNode {
   const styles = useStyles();
   const { openUrl } = useSharing();
   const statusColor = isOwn ? 'onHeroSecondary' : 'textSecondary';

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { combineUnsubscribes } from './emitter';
 import { runInBackground } from './logging';
-import { watchAssignments } from './matchEventLog/matchDownload';
+import { watchAssignments } from './matchEventLog/assignmentSync';
 import { watchPushes } from './realtime/pushSync';
 import type { Runtime } from './runtime';
 import type { Unsubscribe } from './services/services';
@@ -11,11 +11,12 @@ import { watchState } from './store/store';
 import { watchWidgetSources } from './widget/widgetSync';
 
 /** Starts the work that runs while the UI is mounted, and returns the function that stops it. */
-export function startBackgroundWork(runtime: Runtime): Unsubscribe {
+export function startWatchers(runtime: Runtime): Unsubscribe {
   const watchers = [
     watchNetwork,
     watchAppState,
     watchSession,
+    watchSessionExpiry,
     watchAssignments,
     watchPushes,
     watchWidgetSources,
@@ -68,4 +69,16 @@ function watchSession({ store, scheduler, socket }: Runtime): Unsubscribe {
     unsubscribe();
     applyToken(null);
   };
+}
+
+function watchSessionExpiry({ store, services }: Runtime): Unsubscribe {
+  return watchState(
+    store,
+    state => state.session.hasExpired,
+    hasExpired => {
+      if (hasExpired) {
+        runInBackground('clear revoked token', services.tokenStore.clearToken());
+      }
+    },
+  );
 }
