@@ -141,5 +141,7 @@ function cacheAvailability(
     );
   }
   // A read that was already in progress can still return the earlier value.
-  store.dispatch(serverDataChanged());
+  if (store.dispatch(util.getRunningQueriesThunk()).length > 0) {
+    store.dispatch(serverDataChanged());
+  }
 }

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useRuntime } from '../hooks/useRuntime';
+import { MOTION_DURATION_MS } from '../theme/tokens';
 import { type QueryState, refetchQueries } from './queryState';
 
 /** Refetches `queries` whenever the server's data may have changed. */
@@ -38,9 +39,17 @@ export function useRevalidation(queries: QueryState[]): void {
   const refetchIdle = useEffectEvent(() =>
     refetchQueries(queries.filter(query => !query.isFetching)),
   );
-  useEffect(
-    () => navigation.addListener('focus', () => runInBackground('refetch', refetchIdle())),
-    [navigation],
-  );
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = navigation.addListener('focus', () => {
+      clearTimeout(timer);
+      // Starting a request re-renders the screen, which must not delay the switch to it.
+      timer = setTimeout(() => runInBackground('refetch', refetchIdle()), MOTION_DURATION_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [navigation]);
   useRefetchOnChange(() => (navigation.isFocused() ? queries : []));
 }

@@ -32,8 +32,9 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
   const isCompact = height < COMPACT_WINDOW_HEIGHT || isLargeText;
   const hasEnded = state.phase === 'ended';
 
+  const { userId, fixture } = match;
   const recordAction = (action: MatchAction): void => {
-    matchLog.recordAction(match, action, readDeviceTime(services.clock)).then(
+    matchLog.recordAction({ userId, fixture }, action, readDeviceTime(services.clock)).then(
       () => setErrorText(undefined),
       (error: unknown) => setErrorText(describeError(error)),
     );

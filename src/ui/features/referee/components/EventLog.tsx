@@ -1,4 +1,5 @@
 import type { MatchEventType } from '@apiTypes';
+import type { MatchEvent } from '@apiTypes';
 import { isActionAllowed, type MatchAction } from '@domain/match/matchActions';
 import type { MatchDetails, MatchState } from '@domain/match/matchState';
 import { Button } from '@ui/shared/components/Button';
@@ -7,6 +8,7 @@ import { CardSymbol } from '@ui/shared/components/CardSymbol';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { ListRow } from '@ui/shared/components/ListRow';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeEvent } from '../matchText';
@@ -36,34 +38,59 @@ export function EventLog({ match, state, onAction }: EventLogProps): ReactNode {
           subtitle={t('referee.emptyLogMessage')}
         />
       )}
-      {[...state.standingEvents].reverse().map(event => {
-        const text = describeEvent(match, state, event);
-        const undo: MatchAction = { type: 'undo', targetEventId: event.id };
-        return (
-          <ListRow
-            key={event.id}
-            {...text}
-            leading={
-              event.cardColour ? (
-                <CardSymbol colour={event.cardColour} />
-              ) : (
-                <Icon name={EVENT_ICONS[event.type] ?? 'whistle'} />
-              )
-            }
-            trailing={
-              onAction &&
-              isActionAllowed(state, undo) && (
-                <Button
-                  label={t('referee.events.undo')}
-                  accessibilityLabel={`${t('referee.events.undo')} ${text.title}`}
-                  variant="text"
-                  onPress={() => onAction(undo)}
-                />
-              )
-            }
-          />
-        );
-      })}
+      {[...state.standingEvents].reverse().map(event => (
+        <EventRow
+          key={event.id}
+          {...describeEvent(match, state, event)}
+          eventId={event.id}
+          type={event.type}
+          cardColour={event.cardColour}
+          onAction={
+            isActionAllowed(state, { type: 'undo', targetEventId: event.id }) ? onAction : undefined
+          }
+        />
+      ))}
     </ListGroup>
   );
 }
+
+interface EventRowProps
+  extends Pick<MatchEvent, 'type' | 'cardColour'>, Pick<EventLogProps, 'onAction'> {
+  eventId: string;
+  title: string;
+  subtitle: string;
+}
+
+const EventRow = memo(function EventRow({
+  eventId,
+  type,
+  cardColour,
+  title,
+  subtitle,
+  onAction,
+}: EventRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={
+        cardColour ? (
+          <CardSymbol colour={cardColour} />
+        ) : (
+          <Icon name={EVENT_ICONS[type] ?? 'whistle'} />
+        )
+      }
+      trailing={
+        onAction && (
+          <Button
+            label={t('referee.events.undo')}
+            accessibilityLabel={`${t('referee.events.undo')} ${title}`}
+            variant="text"
+            onPress={() => onAction({ type: 'undo', targetEventId: eventId })}
+          />
+        )
+      }
+    />
+  );
+});
