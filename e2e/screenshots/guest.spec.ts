@@ -27,8 +27,8 @@ test('fixtures', async ({ launchDevice }) => {
   const guest = await launchDevice();
   await captureScreen(guest, 'fixtures-rounds', guest.getText('Full time'));
   await guest.openTab('Round 9');
-  await guest.pressButton(/Eastlake United/);
-  await captureScreen(guest, 'fixture-detail-guest', guest.getText('Venue'));
+  await guest.pressButton(/^Eastlake United/);
+  await captureScreen(guest, 'fixture-detail-guest', guest.getButton('Share'));
   await guest.pressButton('Back');
   await openLadder(guest);
   await guest.setOnline(false);
@@ -50,7 +50,7 @@ test('a large grade with long names', async ({ launchDevice, server }) => {
     .getButton(/Wolverhampton.*Full time/)
     .first()
     .click();
-  await captureScreen(guest, 'long-names-detail', guest.getText('Venue'));
+  await captureScreen(guest, 'long-names-detail', guest.getButton('Share'));
   await guest.pressButton('Back');
   await openLadder(guest);
   await captureScreen(guest, 'long-names-ladder', guest.page.getByLabel(/^1\. /));

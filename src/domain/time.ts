@@ -44,7 +44,9 @@ export function countDaysUntil(timestamp: string, nowMs: number): number {
 /** Formats a time in the device's time zone, with its date unless that is today. */
 export function formatDeviceTime(timeMs: number, nowMs: number): string {
   const time = dayjs(timeMs);
-  return time.format(time.isSame(nowMs, 'day') ? FORMATS.time : FORMATS.dateAndTime);
+  const format = time.isSame(nowMs, 'day') ? FORMATS.time : FORMATS.dateAndTime;
+  // A no-break space keeps am or pm on the line of its time.
+  return time.format(format.replace(' a', '\u00A0a'));
 }
 
 /** Returns the association's calendar date of a server timestamp, as YYYY-MM-DD. */

@@ -54,7 +54,7 @@ type seeder struct {
 func FillEmptyDatabase(ctx context.Context, dependencies app.Dependencies, accountsFile string) (err error) {
 	location := dependencies.Config.TimeZone.Location
 	s := &seeder{
-		random:  rand.New(rand.NewPCG(1, 2)),
+		random:  rand.New(rand.NewPCG(3, 4)),
 		now:     dependencies.Now().In(location).Truncate(time.Minute),
 		userIDs: map[string]uuid.UUID{},
 	}

@@ -96,7 +96,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   badge: {
     position: 'absolute',
     top: -3,
-    left: 34,
+    left: 37,
     minWidth: 20,
     paddingHorizontal: 5,
     paddingVertical: 2,

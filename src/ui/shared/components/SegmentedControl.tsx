@@ -43,9 +43,9 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   track: { flexDirection: 'row', backgroundColor: colors.elevated, borderRadius: RADIUS.control },
-  segment: { flex: 1, padding: SPACING.sm },
+  segment: { flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? 'auto' : 0, padding: SPACING.sm },
   indicator: {
     position: 'absolute',
     top: 3,

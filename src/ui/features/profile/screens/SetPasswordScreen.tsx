@@ -28,7 +28,7 @@ export function SetPasswordScreen({ route }: ScreenPropsOf<'SetPassword'>): Reac
   const submission = useAction<[]>(handleSubmit(update => setPassword(update).unwrap()));
   return (
     <StackScreen
-      title={t('profile.password.set')}
+      title={t('profile.password.title')}
       accessory={
         route.params &&
         !isSuccess && <Button label={t('common.skip')} variant="text" onPress={finishStep} />

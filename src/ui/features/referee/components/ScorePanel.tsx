@@ -81,6 +81,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     minWidth: TOUCH_TARGET.large,
     borderRadius: RADIUS.control,
   },
-  minus: { borderWidth: 1, borderColor: colors.outline },
+  minus: {
+    width: TOUCH_TARGET.large,
+    minWidth: TOUCH_TARGET.standard,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
   plus: { flex: 1, backgroundColor: colors.primary },
 }));

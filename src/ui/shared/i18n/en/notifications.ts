@@ -13,5 +13,5 @@ export const notifications = {
   muted: 'Muted',
   unmuted: 'On',
   explanation:
-    "You're always told when a game is moved or called off, by email too. Other notifications arrive while the app is running.",
+    "You're always told when a game is moved or called off, by email too. Message notifications arrive while the app is running.",
 };

@@ -10,6 +10,7 @@ export const profile = {
     nameHint: 'This is how your squad sees you.',
   },
   password: {
+    title: 'Your password',
     set: 'Set a password',
     change: 'Change password',
     instructions: 'A new password signs you out on your other devices.',
