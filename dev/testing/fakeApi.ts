@@ -57,7 +57,7 @@ export const fakeApi = setupServer(
   http.post(`${FAKE_API_URL}/auth/logout`, buildEmptyResponse),
 );
 
-export function buildEmptyResponse() {
+function buildEmptyResponse() {
   return new HttpResponse(null, { status: 204 });
 }
 

@@ -88,3 +88,12 @@ func TestDeleteChild_DeletesTheirAvailability(t *testing.T) {
 
 	assert.Zero(t, env.CountRows("availabilities"))
 }
+
+func TestRejectMembership_RemovesChildrenFromSquads(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	parent := env.CreateChild(env.CreateClubMember("Priya", "Ash"), "Ruby", "Ash")
+
+	env.MustRunAdmin("memberships", "reject", parent.Email)
+
+	assert.Empty(t, getAffiliation(t, env, parent).Squads)
+}
