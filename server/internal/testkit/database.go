@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"os"
 	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -43,7 +44,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 func getServerConfig(t testing.TB) pgtestdb.Config {
 	connection, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
 	require.NoError(t, err)
-	// The host is an option because it can be the directory of a Unix socket.
+	// The host is an option because it can be the directory of a Unix socket. pgx reads "+" literally.
 	options := url.Values{"host": {connection.Host}, "password": {connection.Password}}
 	return pgtestdb.Config{
 		DriverName:                "pgx",
@@ -51,7 +52,7 @@ func getServerConfig(t testing.TB) pgtestdb.Config {
 		Port:                      strconv.Itoa(int(connection.Port)),
 		User:                      connection.User,
 		Database:                  "postgres",
-		Options:                   options.Encode(),
+		Options:                   strings.ReplaceAll(options.Encode(), "+", "%20"),
 		TestRole:                  &pgtestdb.Role{Username: connection.User},
 		ForceTerminateConnections: true,
 	}
