@@ -2,8 +2,10 @@ import { downloadMatch } from '@data/matchEventLog/matchDownload';
 import { buildDeviceTime, buildMatch, buildUser } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
 import { createSignedInRuntime } from '@dev/testing/testRuntime';
+import { trackRenders } from '@dev/testing/trackRenders';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import * as tokens from '@ui/shared/theme/tokens';
+
+import { ClockPanel } from '../components/ClockPanel';
 
 async function openRunningMatch() {
   const runtime = await createSignedInRuntime(buildUser({ roles: ['referee'], squads: [] }));
@@ -38,13 +40,12 @@ it('re-renders only the clock on a tick', async () => {
   const { setClock } = await openRunningMatch();
   setClock(11);
   await screen.findByText('00:11');
-  // Every render of every text calls getTextStyle with its variant.
-  const getTextStyle = jest.spyOn(tokens, 'getTextStyle');
+  const countRenders = trackRenders(ClockPanel);
 
   setClock(12);
   await screen.findByText('00:12');
 
-  expect(getTextStyle.mock.calls.map(([variant]) => variant)).toEqual(['overline', 'clock']);
+  expect(countRenders()).toEqual({ hasRenderedInside: true, outsideCount: 0 });
 });
 
 it('keeps the screen awake only while the clock runs', async () => {

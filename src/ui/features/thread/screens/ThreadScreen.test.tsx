@@ -1,9 +1,11 @@
 import { buildMessage, buildMessagePage, buildUser, buildUserSquad } from '@dev/testing/builders';
 import { stubRead } from '@dev/testing/fakeApi';
 import { createSignedInRuntime } from '@dev/testing/testRuntime';
-import * as messageRules from '@domain/messages';
+import { trackRenders } from '@dev/testing/trackRenders';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@ui/app/App';
+
+import { MessageList } from '../components/MessageList';
 
 const SQUAD_ID = '7b0f1c52-6f0e-4c57-9d43-0d6c1f5f2a11';
 
@@ -34,12 +36,11 @@ it('offers deletion to a convenor as an accessibility action', async () => {
 
 it('re-renders no message while the user types', async () => {
   await launchIntoThread();
-  // Every render of a message calls splitLinks.
-  const splitLinks = jest.spyOn(messageRules, 'splitLinks');
+  const countRenders = trackRenders(MessageList);
 
-  await userEvent.type(screen.getByLabelText('Message your squad'), 'Hello');
+  fireEvent.changeText(screen.getByLabelText('Message your squad'), 'Hello');
 
-  expect(splitLinks).not.toHaveBeenCalled();
+  expect(countRenders().hasRenderedInside).toBe(false);
 });
 
 it.each([
