@@ -16,13 +16,12 @@ import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useEndAnchor } from '../hooks/useEndAnchor';
 import { buildThreadRows, type ThreadRow } from '../threadRows';
 import { DaySeparator } from './DaySeparator';
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import { MessageRow, QueuedPostRow } from './MessageRow';
 
-/** Within this distance of the end, the reader counts as being at the newest message. */
-const END_TOLERANCE = 120;
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
@@ -45,7 +44,8 @@ export function MessageList({
   const userId = useAppSelector(selectSignedInUserId);
   const unreadCount = useAppSelector(state => selectUnreadCount(state, squadId));
   const queuedPosts = useQueueItems(queues.posts);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const scrollToEnd = (): void => void listRef.current?.scrollToEnd({ animated: false });
+  const { isAtEnd, handleScroll, handleResize } = useEndAnchor(scrollToEnd);
   const [messageToDelete, setMessageToDelete] = useState<Message>();
   const olderPage = useAction(() => threadSync.loadOlderPage(squadId));
   const rows = useMemo(
@@ -84,7 +84,6 @@ export function MessageList({
       ),
     [isConvenor, userId],
   );
-  const scrollToEnd = (): void => void listRef.current?.scrollToEnd({ animated: false });
 
   if (rows.length === 0) {
     return (
@@ -96,7 +95,7 @@ export function MessageList({
     );
   }
   return (
-    <Column fill>
+    <Column fill onLayout={handleResize}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -107,13 +106,9 @@ export function MessageList({
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        // Opening the keyboard shortens the list.
-        onLayout={isAtEnd ? scrollToEnd : undefined}
-        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
-          setIsAtEnd(
-            contentSize.height - layoutMeasurement.height - contentOffset.y < END_TOLERANCE,
-          )
-        }
+        onLoad={handleResize}
+        onContentSizeChange={handleResize}
+        onScroll={handleScroll}
         onStartReached={thread.hasOlder ? olderPage.run : undefined}
         onStartReachedThreshold={1}
         ListHeaderComponent={
