@@ -47,8 +47,7 @@ func applyModeUntilDrops(t *testing.T, faultProxy *proxy, mode proxyMode) {
 	faultProxy.setMode(forwardTraffic)
 }
 
-func TestPostgreSQLConnectionsDropped_LosesAndRepeatsNoWrite(t *testing.T) {
-	load := newWorkload(t)
+func startWithDatabaseProxy(t *testing.T, load *workload) *proxy {
 	direct, err := pgconn.ParseConfig(load.process.Settings["DATABASE_URL"])
 	require.NoError(t, err)
 	network, address := pgconn.NetworkAddress(direct.Host, direct.Port)
@@ -56,6 +55,21 @@ func TestPostgreSQLConnectionsDropped_LosesAndRepeatsNoWrite(t *testing.T) {
 	proxiedURL := url.URL{Scheme: "postgres", User: url.UserPassword(direct.User, direct.Password), Host: databaseProxy.address, Path: direct.Database}
 	load.process.Settings["DATABASE_URL"] = proxiedURL.String()
 	load.process.Start()
+	return databaseProxy
+}
+
+func TestPostgreSQLUnreachable_FailsReadiness(t *testing.T) {
+	load := newWorkload(t)
+	startWithDatabaseProxy(t, load).setMode(refuseConnections)
+
+	response := load.process.CallRoute("", http.MethodGet, "/readyz", nil)
+
+	testkit.RequireRefusal(t, http.StatusServiceUnavailable, "database_unavailable", response)
+}
+
+func TestPostgreSQLConnectionsDropped_LosesAndRepeatsNoWrite(t *testing.T) {
+	load := newWorkload(t)
+	databaseProxy := startWithDatabaseProxy(t, load)
 
 	load.runAcrossFault(load.process.Address, func() { applyModeUntilDrops(t, databaseProxy, refuseConnections) })
 
@@ -98,7 +112,7 @@ func TestRedisStopped_SendsPushWhenItReturns(t *testing.T) {
 	require.NoError(t, err)
 	redisProxy.setMode(refuseConnections)
 	testkit.WaitUntil(t, func() bool { return strings.Contains(load.process.Log.String(), "REDIS_URL") })
-	load.PostMessage(load.players[0], "Hello")
+	load.PostAshMessage(load.players[0], "Hello")
 
 	redisProxy.setMode(forwardTraffic)
 
@@ -118,7 +132,7 @@ func TestSMTPHanging_DelaysOnlyEmail(t *testing.T) {
 	load := newWorkload(t)
 	inbox, smtpProxy := startWithHangingSMTP(t, load)
 
-	load.runAcrossFault(load.process.Address, func() { load.UpdateFirstFixture("--venue", "Oak Park") })
+	load.runAcrossFault(load.process.Address, func() { load.UpdateAshBirchFixture("--venue", "Oak Park") })
 	smtpProxy.setMode(forwardTraffic)
 
 	load.requireEachWriteStoredOnce()
@@ -129,7 +143,7 @@ func TestSMTPHanging_FailsCodeRequestWithItsCause(t *testing.T) {
 	load := newWorkload(t)
 	startWithHangingSMTP(t, load)
 
-	response := load.process.Call("", http.MethodPost, "/auth/code/request", api.EmailCodeRequest{Email: "joan@example.org"})
+	response := load.process.CallRoute("", http.MethodPost, "/auth/code/request", api.EmailCodeRequest{Email: "joan@example.org"})
 
 	testkit.RequireRefusal(t, http.StatusServiceUnavailable, "mail_unavailable", response)
 }

@@ -44,11 +44,11 @@ func newWorkload(t *testing.T) *workload {
 	for index := range fixtureCount {
 		rows = append(rows, fmt.Sprintf("%d,%d-01-01 9:00,Ash,Birch", index+1, 2100+index))
 	}
-	env.MustImport(strings.Join(rows, "\n"))
+	env.MustImportWithOverwrite(strings.Join(rows, "\n"))
 	for index := range posterCount {
 		w.players = append(w.players, env.CreatePlayer(fmt.Sprint("Player ", index), "Ash"))
 	}
-	env.UpdateFirstFixture("--referee", w.players[0].Email)
+	env.UpdateAshBirchFixture("--referee", w.players[0].Email)
 	env.DiscardNotifications()
 	var err error
 	w.fixtures, err = env.Competition.ListFixtures(t.Context(), env.FindSquad("Ash").GradeID)

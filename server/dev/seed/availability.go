@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 
 	"walkingfootballsquad.org/server/internal/availability"
-	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
 )
@@ -32,7 +31,9 @@ func (s *seeder) answerNextGames(ctx context.Context) error {
 }
 
 func (s *seeder) answerNextGame(ctx context.Context, squadID uuid.UUID) error {
-	fixtures, err := competition.ListScheduledFixtures(s.DB, squadID, s.now)
+	fixtures, err := database.FindRows[model.Fixture](s.DB.
+		Where("? IN (home_squad_id, away_squad_id) AND status = ? AND starts_at > ?", squadID, model.FixtureScheduled, s.now).
+		Order("starts_at"))
 	if err != nil {
 		return err
 	}
@@ -60,7 +61,7 @@ func (s *seeder) pickNextSquad(ctx context.Context) error {
 		return err
 	}
 	convenorID := s.userIDs[s.logins.Convenor.Email]
-	next, err := s.Availability.GetSquadAvailability(ctx, convenorID, homeSquad.ID, nil)
+	next, err := s.Availability.GetSquadAvailability(ctx, convenorID, homeSquad.ID, uuid.Nil)
 	if err != nil {
 		return err
 	}

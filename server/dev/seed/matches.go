@@ -26,8 +26,8 @@ var matchScript = []model.MatchEvent{
 	{Type: model.EventEnd, ClockSeconds: 2400},
 }
 
-// refereeMatches turns on blue cards in the main grade, and plays the referee login's matches up to now.
-func (s *seeder) refereeMatches(ctx context.Context) error {
+// uploadMatchLogs turns on blue cards in the main grade, and plays the referee login's matches up to now.
+func (s *seeder) uploadMatchLogs(ctx context.Context) error {
 	filter := competition.GradeFilter{Name: mainGrade.name}
 	if err := s.Competition.UpdateGrade(ctx, filter, competition.GradeUpdate{TemporaryDismissalMinutes: new(temporaryDismissalMinutes)}); err != nil {
 		return err

@@ -87,7 +87,7 @@ func (s *seeder) runSteps(ctx context.Context) error {
 	}
 	steps := []func(context.Context) error{
 		s.createLogins, s.importSeason, s.createRosters, s.createChildren,
-		s.answerNextGames, s.pickNextSquad, s.refereeMatches, s.postMessages, s.discardNotifications,
+		s.answerNextGames, s.pickNextSquad, s.uploadMatchLogs, s.postMessages, s.discardNotifications,
 	}
 	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {

@@ -1,7 +1,6 @@
 package account
 
 import (
-	"context"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,8 +17,8 @@ func RequestDeletion(tx *gorm.DB, userID uuid.UUID, now time.Time) (isFirstReque
 }
 
 // CancelDeletion removes the mark of RequestDeletion.
-func (s *Service) CancelDeletion(ctx context.Context, userID uuid.UUID) error {
-	return updateUser(s.DB.WithContext(ctx), userID, map[string]any{"deletion_requested_at": nil})
+func CancelDeletion(tx *gorm.DB, userID uuid.UUID) error {
+	return updateUser(tx, userID, map[string]any{"deletion_requested_at": nil})
 }
 
 // DeleteUser deletes a user. Foreign keys then delete or anonymise every row that refers to them.

@@ -40,7 +40,7 @@ func (s *Service) SendEmailCode(ctx context.Context, rawEmail, clientIP string) 
 	if err != nil {
 		return err
 	}
-	err = s.countAttempt(ctx, rateLimitCounter{codeEmailLimit, email},
+	err = s.incrementAttemptCounters(ctx, rateLimitCounter{codeEmailLimit, email},
 		rateLimitCounter{codeEmailDailyLimit, email}, rateLimitCounter{codeIPLimit, clientIP})
 	if err != nil {
 		return err

@@ -1,8 +1,10 @@
 package account_test
 
 import (
+	"crypto/sha256"
 	"errors"
 	"fmt"
+	"net/http"
 	"testing"
 	"time"
 
@@ -10,7 +12,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"walkingfootballsquad.org/server/api"
 	"walkingfootballsquad.org/server/internal/account"
+	"walkingfootballsquad.org/server/internal/model"
 	"walkingfootballsquad.org/server/internal/testkit"
 )
 
@@ -62,7 +66,7 @@ func TestVerifyEmailCode_RefusesCodeAfterTenMinutes(t *testing.T) {
 
 func TestVerifyEmailCode_VoidsCodeAfterFiveWrongAttempts(t *testing.T) {
 	env := testkit.NewEnvironment(t)
-	for wrongAttemptCount, isVoid := range map[int]bool{4: false, 5: true} {
+	for wrongAttemptCount, expectedCode := range map[int]string{4: "", 5: "invalid_code"} {
 		code := env.RequestCode(email)
 		for range wrongAttemptCount {
 			_, err := verifyCode(t, env, "wrong!")
@@ -71,7 +75,7 @@ func TestVerifyEmailCode_VoidsCodeAfterFiveWrongAttempts(t *testing.T) {
 
 		_, err := verifyCode(t, env, code)
 
-		assert.Equal(t, isVoid, err != nil, "after %d wrong attempts", wrongAttemptCount)
+		assert.Equal(t, expectedCode, testkit.GetErrorCode(err), "after %d wrong attempts", wrongAttemptCount)
 	}
 }
 
@@ -144,4 +148,26 @@ func TestVerifyEmailCode_DropsDeletionRequestOfUnverifiedSignUp(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.NotContains(t, env.MustRunAdmin("deletions", "list"), email)
+}
+
+func TestSendEmailCode_StoresNoPlainCode(t *testing.T) {
+	env := testkit.NewEnvironment(t)
+
+	code := env.RequestCode(email)
+
+	var stored model.EmailCode
+	require.NoError(t, env.DB.Take(&stored).Error)
+	assert.Len(t, stored.CodeHMAC, sha256.Size)
+	assert.NotContains(t, string(stored.CodeHMAC), code)
+}
+
+func TestCodeRequestRoute_RespondsAlikeForKnownAndUnknownEmail(t *testing.T) {
+	env := testkit.NewEnvironment(t)
+	server := env.StartServer()
+
+	for _, requestedEmail := range []string{env.CreateUser("Joan").Email, "unknown@example.org"} {
+		response := server.CallRoute("", http.MethodPost, "/auth/code/request", api.EmailCodeRequest{Email: requestedEmail})
+
+		assert.Equal(t, http.StatusNoContent, response.Status, requestedEmail)
+	}
 }

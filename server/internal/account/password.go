@@ -50,7 +50,7 @@ func (s *Service) SignUp(ctx context.Context, credentials Credentials, name stri
 	if user.Name, err = validation.ParseName("name", name); err != nil {
 		return SignIn{}, err
 	}
-	if err := s.countAttempt(ctx, rateLimitCounter{signUpIPLimit, credentials.ClientIP}); err != nil {
+	if err := s.incrementAttemptCounters(ctx, rateLimitCounter{signUpIPLimit, credentials.ClientIP}); err != nil {
 		return SignIn{}, err
 	}
 	if user.PasswordHash, err = hashPassword(credentials.Password); err != nil {
@@ -76,7 +76,7 @@ func (s *Service) LogIn(ctx context.Context, credentials Credentials) (SignIn, e
 		return SignIn{}, err
 	}
 	counters := []rateLimitCounter{{loginEmailLimit, email}, {loginIPLimit, credentials.ClientIP}}
-	if err := s.countAttempt(ctx, counters...); err != nil {
+	if err := s.incrementAttemptCounters(ctx, counters...); err != nil {
 		return SignIn{}, err
 	}
 	var user model.User
@@ -86,7 +86,7 @@ func (s *Service) LogIn(ctx context.Context, credentials Credentials) (SignIn, e
 	if !isPasswordCorrect(user.PasswordHash, credentials.Password) {
 		return SignIn{}, errInvalidCredentials
 	}
-	if err := s.uncountAttempt(ctx, counters...); err != nil {
+	if err := s.decrementAttemptCounters(ctx, counters...); err != nil {
 		return SignIn{}, err
 	}
 

@@ -137,3 +137,24 @@ func TestSetPassword_RevokesOnlyOtherSessions(t *testing.T) {
 	_, err = env.Accounts.AuthenticateToken(t.Context(), current.Token)
 	assert.NoError(t, err)
 }
+
+func TestLogIn_IsRateLimitedPerIP(t *testing.T) {
+	env := testkit.NewEnvironment(t)
+	failLogIns(t, env, 1)
+	// Setting the counter avoids 299 more bcrypt comparisons.
+	require.NoError(t, env.DB.Exec("UPDATE rate_limit_counters SET attempt_count = 300").Error)
+
+	_, err := env.Accounts.LogIn(t.Context(), newCredentials("colin@example.org", "wrong password"))
+
+	testkit.RequireErrorCode(t, "rate_limited", err)
+}
+
+func TestSignUp_LimitsNameTo100CodePoints(t *testing.T) {
+	env := testkit.NewEnvironment(t)
+
+	for length, expectedCode := range map[int]string{100: "", 101: "invalid_request"} {
+		_, err := env.Accounts.SignUp(t.Context(), validCredentials, strings.Repeat("é", length))
+
+		assert.Equal(t, expectedCode, testkit.GetErrorCode(err), length)
+	}
+}

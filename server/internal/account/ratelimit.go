@@ -42,9 +42,9 @@ const incrementCounterSQL = `
 		expires_at = CASE WHEN c.expires_at <= @now THEN excluded.expires_at ELSE c.expires_at END
 	RETURNING attempt_count`
 
-// countAttempt increments every counter, or none when one is at its limit. It runs before the
+// incrementAttemptCounters increments every counter, or none when one is at its limit. It runs before the
 // attempt, so concurrent requests cannot exceed a limit.
-func (s *Service) countAttempt(ctx context.Context, counters ...rateLimitCounter) error {
+func (s *Service) incrementAttemptCounters(ctx context.Context, counters ...rateLimitCounter) error {
 	now := s.Now()
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		for _, counter := range counters {
@@ -65,8 +65,8 @@ func (s *Service) countAttempt(ctx context.Context, counters ...rateLimitCounter
 	})
 }
 
-// uncountAttempt reverses countAttempt, for limits that apply to failures only.
-func (s *Service) uncountAttempt(ctx context.Context, counters ...rateLimitCounter) error {
+// decrementAttemptCounters reverses incrementAttemptCounters, for limits that apply to failures only.
+func (s *Service) decrementAttemptCounters(ctx context.Context, counters ...rateLimitCounter) error {
 	for _, counter := range counters {
 		result := s.DB.WithContext(ctx).Exec(
 			"UPDATE rate_limit_counters SET attempt_count = attempt_count - 1 WHERE key_hmac = ? AND attempt_count > 0",

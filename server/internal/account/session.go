@@ -42,7 +42,7 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (model.Se
 	if err != nil {
 		return model.Session{}, ErrUnauthenticated
 	}
-	return database.TakeRow[model.Session](s.DB.WithContext(ctx).Where("id = ?", sessionID), ErrUnauthenticated)
+	return database.TakeRow[model.Session](s.DB.WithContext(ctx).Raw("SELECT * FROM sessions WHERE id = ?", sessionID), ErrUnauthenticated)
 }
 
 // RevokeSession deletes a session, which invalidates its token.

@@ -5,10 +5,13 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"walkingfootballsquad.org/server/internal/account"
+	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/testkit"
 )
 
@@ -46,9 +49,11 @@ func TestDeleteExpiredRows_DeletesOnlyExpiredSessions(t *testing.T) {
 	env := testkit.NewEnvironment(t)
 	env.CreateUser("Joan")
 	env.Clock.Advance(181 * 24 * time.Hour)
-	env.CreateUser("Colin")
+	current := env.CreateUser("Colin")
 
 	require.NoError(t, env.Accounts.DeleteExpiredRows(t.Context()))
 
-	assert.Equal(t, 1, env.CountRows("sessions"))
+	sessionIDs, err := database.FindRows[uuid.UUID](env.DB.Raw("SELECT id FROM sessions"))
+	require.NoError(t, err)
+	assert.Equal(t, []uuid.UUID{current.SessionID}, sessionIDs)
 }

@@ -4,6 +4,8 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"github.com/stretchr/testify/assert"
 
 	"walkingfootballsquad.org/server/internal/testkit"
@@ -17,21 +19,80 @@ func runCommands(env *testkit.Environment, commandLines ...string) (output strin
 	return output
 }
 
-func TestAdmin_AppliesChanges(t *testing.T) {
-	for expectedPattern, commandLines := range map[string][]string{
-		`Elm\nOak WFC\n$`:              {"clubs|create|Oak", "clubs|update|oak|--name|Oak WFC", "clubs|list"},
-		`Elm\n$`:                       {"clubs|create|Oak", "clubs|delete|Oak", "clubs|list"},
-		`2028 +Family +15 +6 +0`:       {"grades|create|Family|--season|2028|--half-length|15", "grades|list"},
-		`2027 +Masters +20 +5 +2`:      {"grades|update|Over 60s|--name|Masters|--players-per-side|5|--temporary-dismissal|2", "grades|list"},
-		`DISMISSAL\n2027`:              {"grades|create|Family|--season|2028", "grades|delete|Family", "grades|list"},
-		`Oak Seconds +Elm`:             {"squads|create|Oak|--grade|Over 60s|--club|Ash", "squads|update|Oak|--name|Oak Seconds|--club|Elm", "squads|list"},
-		`Elm +Elm\n$`:                  {"squads|create|Oak|--grade|Over 60s|--club|Ash", "squads|delete|Oak", "squads|list"},
-		`Semi Final +2027-05-01 09:00`: {"fixtures|create|Ash|Elm|--round|Semi Final|--starts-at|2027-05-01 09:00", "fixtures|list"},
-	} {
-		t.Run(commandLines[len(commandLines)-2], func(t *testing.T) {
-			assert.Regexp(t, expectedPattern, runCommands(testkit.NewSeasonEnvironment(t), commandLines...))
-		})
-	}
+func TestClubsUpdate_RenamesClub(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"clubs|create|Oak", "clubs|update|oak|--name|Oak WFC", "clubs|list")
+
+	assert.Regexp(t, `Elm\nOak WFC\n$`, output)
+}
+
+func TestClubsDelete_DeletesUnusedClub(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"clubs|create|Oak", "clubs|delete|Oak", "clubs|list")
+
+	assert.Regexp(t, `Elm\n$`, output)
+}
+
+func TestGradesCreate_DefaultsOmittedSettings(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"grades|create|Family|--season|2028|--half-length|15", "grades|list")
+
+	assert.Regexp(t, `2028 +Family +15 +6 +0`, output)
+}
+
+func TestGradesUpdate_ChangesOnlyGivenSettings(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"grades|update|Over 60s|--name|Masters|--players-per-side|5|--temporary-dismissal|2", "grades|list")
+
+	assert.Regexp(t, `2027 +Masters +20 +5 +2`, output)
+}
+
+func TestGradesDelete_DeletesUnusedGrade(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"grades|create|Family|--season|2028", "grades|delete|Family", "grades|list")
+
+	assert.Regexp(t, `DISMISSAL\n2027`, output)
+}
+
+func TestSquadsUpdate_ChangesNameAndClub(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"squads|create|Oak|--grade|Over 60s|--club|Ash", "squads|update|Oak|--name|Oak Seconds|--club|Elm", "squads|list")
+
+	assert.Regexp(t, `Oak Seconds +Elm`, output)
+}
+
+func TestSquadsDelete_DeletesUnusedSquad(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"squads|create|Oak|--grade|Over 60s|--club|Ash", "squads|delete|Oak", "squads|list")
+
+	assert.Regexp(t, `Elm +Elm\n$`, output)
+}
+
+func TestFixturesCreate_AcceptsFinalsRound(t *testing.T) {
+	output := runCommands(testkit.NewSeasonEnvironment(t),
+		"fixtures|create|Ash|Elm|--round|Semi Final|--starts-at|2027-05-01 09:00", "fixtures|list")
+
+	assert.Regexp(t, `Semi Final +2027-05-01 09:00`, output)
+}
+
+func TestMembershipsList_FiltersPendingMemberships(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.CreatePendingMember("Joan", "Ash")
+	env.CreateClubMember("Colin", "Ash")
+
+	output := runCommands(env, "memberships|list|--pending")
+
+	assert.Contains(t, output, "joan@example.org")
+	assert.NotContains(t, output, "colin@example.org")
+}
+
+func TestAdmin_ExitsNonZeroOnRefusal(t *testing.T) {
+	command := testkit.NewEnvironment(t).BuildProcess().NewCommand("admin", "clubs", "delete", "Oak")
+
+	output, err := command.CombinedOutput()
+
+	require.EqualError(t, err, "exit status 1")
+	assert.Contains(t, string(output), `no club is named "Oak"`)
 }
 
 func TestAdmin_NamesCauseOfRefusal(t *testing.T) {

@@ -42,6 +42,7 @@ type Dependencies struct {
 // NewHandlers creates the feature services behind the HTTP API.
 func NewHandlers(db *gorm.DB, dependencies Dependencies) *httpapi.Handlers {
 	now, location := dependencies.Now, dependencies.Config.TimeZone.Location
+	fixtures := &competition.FixtureCache{DB: db}
 	return &httpapi.Handlers{
 		DB:       db,
 		Location: location,
@@ -56,13 +57,13 @@ func NewHandlers(db *gorm.DB, dependencies Dependencies) *httpapi.Handlers {
 		},
 		Competition:   &competition.Service{DB: db},
 		Squads:        &squad.Service{DB: db, Now: now},
-		Availability:  &availability.Service{DB: db, Now: now, Location: location},
+		Availability:  &availability.Service{DB: db, Now: now, Location: location, Fixtures: fixtures},
 		Deletions:     &deletion.Service{DB: db, Now: now},
 		Referee:       &referee.Service{DB: db, Now: now, Location: location},
 		Threads:       &thread.Service{DB: db, Now: now},
 		Notifications: &notification.Service{DB: db},
 		Snapshots:     &snapshot.Service{DB: db, Now: now},
-		Calendars:     &calendar.Service{DB: db},
+		Calendars:     &calendar.Service{DB: db, Fixtures: fixtures},
 	}
 }
 

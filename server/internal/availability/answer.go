@@ -61,14 +61,14 @@ func (s *Service) SetAnswer(ctx context.Context, userID uuid.UUID, input AnswerI
 	})
 }
 
-// respondent is the person whom an answer is for.
-type respondent struct {
+// rosterEntryWithAnswer is the person whom an answer is for.
+type rosterEntryWithAnswer struct {
 	model.RosterEntry
 	PreviousAnswer model.Answer
 }
 
-func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixture model.Fixture) (respondent, error) {
-	member, err := database.TakeRow[respondent](tx.Table("roster_entries").
+func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixture model.Fixture) (rosterEntryWithAnswer, error) {
+	member, err := database.TakeRow[rosterEntryWithAnswer](tx.Table("roster_entries").
 		Select("*, (SELECT answer FROM availabilities WHERE fixture_id = ? AND person_id = roster_entries.person_id) AS previous_answer", fixture.ID).
 		Where("account_user_id = ? AND person_kind = ? AND person_id = ?", userID, person.Kind, person.ID).
 		Where("squad_id IN ?", []uuid.UUID{fixture.HomeSquadID, fixture.AwaySquadID}), gorm.ErrRecordNotFound)
@@ -79,7 +79,7 @@ func authorizeAnswer(tx *gorm.DB, userID uuid.UUID, person model.PersonRef, fixt
 }
 
 func (s *Service) requireOpenFixture(fixture model.Fixture, expectedStartsAt *time.Time, now time.Time) error {
-	if fixture.Status != model.FixtureScheduled || !now.Before(fixture.StartsAt) {
+	if !isAvailabilityOpen(fixture, now) {
 		return errLocked
 	}
 	if expectedStartsAt != nil && !fixture.StartsOnDayOf(*expectedStartsAt, s.Location) {

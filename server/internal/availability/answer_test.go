@@ -79,7 +79,7 @@ func TestSetAnswer_LocksAtKickOffByServerTime(t *testing.T) {
 func TestSetAnswer_LocksPostponedFixture(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	player := env.CreatePlayer("Joan", "Ash")
-	env.MustImport("round,date,home,away,status\n1,,Ash,Birch,postponed")
+	env.MustImportWithOverwrite("round,date,home,away,status\n1,,Ash,Birch,postponed")
 
 	_, err := env.Availability.SetAnswer(t.Context(), player.ID, newInput(env, player.Person, model.AnswerYes))
 

@@ -2,7 +2,6 @@ package availability
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,27 +11,58 @@ import (
 	"walkingfootballsquad.org/server/internal/model"
 )
 
-// ListedAfterKickOff is how long a game that is not final still counts as upcoming.
-const ListedAfterKickOff = 2 * time.Hour
+// UpcomingGracePeriod is how long after kick-off a game that is not final still counts as upcoming.
+const UpcomingGracePeriod = 2 * time.Hour
 
-// Game is one person's part in one fixture.
-type Game struct {
-	competition.Fixture
+// Participation is one person's part in one fixture.
+type Participation struct {
 	model.RosterEntry
 	Answer   *model.Answer
 	Selected bool
 }
 
+// Game is a Participation with its fixture.
+type Game struct {
+	competition.Fixture
+	Participation
+}
+
+// gameRow is a Participation with the keys of its cached fixture.
+type gameRow struct {
+	Participation
+	FixtureID     uuid.UUID
+	GradeID       uuid.UUID
+	GradeRevision int64
+}
+
+// A person who is in both squads of a fixture has one answer, and so one row.
+const gamesSQL = `
+	SELECT DISTINCT ON (starts_at, fixtures.id, person_kind, person_name, roster.person_id)
+		roster.*, answer, selected, fixtures.id AS fixture_id, grade_id,
+		(SELECT revision FROM grades WHERE id = grade_id) AS grade_revision
+	FROM roster_entries roster
+	JOIN fixtures ON squad_id IN (home_squad_id, away_squad_id)
+	LEFT JOIN availabilities ON fixture_id = fixtures.id AND availabilities.person_id = roster.person_id
+	WHERE account_user_id = ? AND starts_at > ? AND status <> 'final'
+	ORDER BY starts_at, fixtures.id, person_kind DESC, person_name, roster.person_id, squad_id`
+
 // ListGames returns the upcoming games of a user and their children, soonest first.
 func (s *Service) ListGames(ctx context.Context, userID uuid.UUID) ([]Game, error) {
-	games, err := database.FindRows[Game](
-		competition.QueryFixtures(s.DB.WithContext(ctx), "roster.*, availabilities.answer, availabilities.selected").
-			Joins("JOIN roster_entries roster ON roster.squad_id IN (fixtures.home_squad_id, fixtures.away_squad_id)").
-			Joins(`LEFT JOIN availabilities
-				ON availabilities.fixture_id = fixtures.id AND availabilities.person_id = roster.person_id`).
-			Where("roster.account_user_id = ?", userID).
-			Where("fixtures.starts_at > ? AND fixtures.status <> ?", s.Now().Add(-ListedAfterKickOff), model.FixtureFinal).
-			Order("fixtures.starts_at, fixtures.id, person_kind DESC, person_name, roster.person_id, roster.squad_id"))
-	// A person who is in both squads of a fixture has one answer, and so one game.
-	return slices.CompactFunc(games, func(a, b Game) bool { return a.ID == b.ID && a.PersonID == b.PersonID }), err
+	rows, err := database.FindRows[gameRow](s.DB.WithContext(ctx).Raw(gamesSQL, userID, s.Now().Add(-UpcomingGracePeriod)))
+	if err != nil {
+		return nil, err
+	}
+
+	games := make([]Game, 0, len(rows))
+	for _, row := range rows {
+		fixtures, err := s.Fixtures.ListSquadFixtures(ctx, row.SquadID, row.GradeID, row.GradeRevision)
+		if err != nil {
+			return nil, err
+		}
+		// The fixture is nil if it was deleted after rows was read.
+		if fixture := competition.FindFixture(fixtures, row.FixtureID); fixture != nil {
+			games = append(games, Game{Fixture: *fixture, Participation: row.Participation})
+		}
+	}
+	return games, nil
 }

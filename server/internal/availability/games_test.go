@@ -34,3 +34,22 @@ func TestListGames_KeepsGameForTwoHoursAfterKickOff(t *testing.T) {
 		assert.Len(t, listGames(t, env, player), expectedCount, now)
 	}
 }
+
+func TestListGames_ReturnsChangeToCachedFixture(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	player := env.CreatePlayer("Joan", "Ash")
+	listGames(t, env, player)
+
+	env.UpdateAshBirchFixture("--venue", "Oak Park")
+
+	assert.Equal(t, "Oak Park", listGames(t, env, player)[0].Venue)
+}
+
+func TestListGames_ListsFixtureOnceForMemberOfBothSquads(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.MustRunAdmin("squads", "update", "Birch", "--club", "Ash")
+	player := env.CreatePlayer("Joan", "Ash")
+	env.MustRunAdmin("squads", "add-member", "Birch", player.Email)
+
+	assert.Len(t, listGames(t, env, player), 3)
+}

@@ -17,7 +17,7 @@ import (
 
 const (
 	reminderLeadDays = 3
-	// A reminder that an outage or a late fixture made miss firstReminderHour is sent until lastReminderHour.
+	// A reminder that is unsent at firstReminderHour is retried until lastReminderHour.
 	firstReminderHour = 9
 	lastReminderHour  = 20
 
@@ -116,7 +116,7 @@ func queryUnanswered(tx *gorm.DB, fixtureID uuid.UUID, squadIDs ...uuid.UUID) *g
 		WHERE fixture_id = ? AND person_id = roster_entries.person_id AND answer IS NOT NULL)`, fixtureID)
 }
 
-func getLastReminderTime(tx *gorm.DB, squadID uuid.UUID, fixtureID *uuid.UUID) (*time.Time, error) {
+func getLastReminderTime(tx *gorm.DB, squadID, fixtureID uuid.UUID) (*time.Time, error) {
 	var reminder struct{ SentAt *time.Time }
 	result := tx.Raw("SELECT sent_at FROM squad_reminders WHERE fixture_id = ? AND squad_id = ?", fixtureID, squadID).Find(&reminder)
 	return reminder.SentAt, database.WrapError("select squad reminder", result)

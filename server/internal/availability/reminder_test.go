@@ -31,7 +31,7 @@ func TestSendDueReminders_SendsAtNineLocalTimeAcrossDaylightSaving(t *testing.T)
 	for kickOff, reminderDate := range map[string]string{"2027-04-05 23:30": "2027-04-02", "2027-04-07 09:00": "2027-04-04", "2027-10-04 00:30": "2027-10-01"} {
 		t.Run(kickOff, func(t *testing.T) {
 			env := testkit.NewSeasonEnvironment(t)
-			env.UpdateFirstFixture("--starts-at", kickOff)
+			env.UpdateAshBirchFixture("--starts-at", kickOff)
 			env.Clock.Set(env.ParseTime(reminderDate + " 08:00"))
 			env.CreatePlayer("Joan", "Ash")
 

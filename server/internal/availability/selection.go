@@ -62,8 +62,8 @@ func (s *Service) lockConvenedFixture(tx *gorm.DB, userID, squadID, fixtureID uu
 	if err := s.requireOpenFixture(locked, expectedStartsAt, s.Now()); err != nil {
 		return competition.Fixture{}, err
 	}
-	if _, err := competition.GetSquadFixture(tx, squadID, fixtureID); err != nil {
-		return competition.Fixture{}, err
+	if squadID != locked.HomeSquadID && squadID != locked.AwaySquadID {
+		return competition.Fixture{}, newSquadFixtureNotFoundError(squadID, fixtureID)
 	}
 	return competition.GetFixture(tx, fixtureID)
 }

@@ -2,40 +2,57 @@ package availability_test
 
 import (
 	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
 
 	"github.com/stretchr/testify/assert"
 
+	"walkingfootballsquad.org/server/internal/app"
 	"walkingfootballsquad.org/server/internal/model"
 	"walkingfootballsquad.org/server/internal/testkit"
 )
 
-func TestSetSelection_TellsPlayerOnceHoweverOftenToggled(t *testing.T) {
+func TestSetSelection_NotifiesPlayerOnceHoweverOftenToggled(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	convenor, player := env.CreateConvenor("Margaret", "Ash"), env.CreatePlayer("Joan", "Ash")
 	var deliveries []string
 
 	for _, isSelected := range []bool{true, false, true} {
-		env.SetSelection(convenor, player, isSelected)
+		env.SetAshSelection(convenor, player, isSelected)
 		deliveries = append(deliveries, env.DeliverNotifications()...)
 	}
 
 	assert.Equal(t, []string{"email joan: You've been picked", "push joan: You've been picked"}, deliveries)
 }
 
-func TestSetSelection_TellsNobodyOfPickReversedAtOnce(t *testing.T) {
+func TestSetSelection_NotifiesNobodyOfPickReversedAtOnce(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	convenor, player := env.CreateConvenor("Margaret", "Ash"), env.CreatePlayer("Joan", "Ash")
 
-	env.SetSelection(convenor, player, true)
-	env.SetSelection(convenor, player, false)
+	env.SetAshSelection(convenor, player, true)
+	env.SetAshSelection(convenor, player, false)
 
 	assert.Empty(t, env.DeliverNotifications())
 }
 
-func TestSetAnswer_TellsConvenorOnceWhenPickedPlayerWithdraws(t *testing.T) {
+func TestSetSelection_DelaysNotificationByFiveSeconds(t *testing.T) {
+	for elapsed, expectedDueCount := range map[time.Duration]int{4 * time.Second: 0, 5 * time.Second: 2} {
+		env := testkit.NewSeasonEnvironment(t)
+		env.SetAshSelection(env.CreateConvenor("Margaret", "Ash"), env.CreatePlayer("Joan", "Ash"), true)
+		env.Clock.Advance(elapsed)
+
+		dueEntries, err := app.NewDeliverer(env.DB, env.Dependencies).ClaimDueEntries(t.Context())
+
+		require.NoError(t, err)
+		assert.Len(t, dueEntries, expectedDueCount, elapsed)
+	}
+}
+
+func TestSetAnswer_NotifiesConvenorOnceWhenPickedPlayerWithdraws(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	convenor, player := env.CreateConvenor("Margaret", "Ash"), env.CreatePlayer("Joan", "Ash")
-	env.SetSelection(convenor, player, true)
+	env.SetAshSelection(convenor, player, true)
 	env.DiscardNotifications()
 	var deliveries []string
 
@@ -47,11 +64,11 @@ func TestSetAnswer_TellsConvenorOnceWhenPickedPlayerWithdraws(t *testing.T) {
 	assert.Equal(t, []string{"email margaret: Joan is picked, but may not play", "push margaret: Joan is picked, but may not play"}, deliveries)
 }
 
-func TestSetAnswer_TellsNobodyOfRepeatedAnswer(t *testing.T) {
+func TestSetAnswer_NotifiesNobodyOfRepeatedAnswer(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	player, fixtureID := env.CreatePlayer("Joan", "Ash"), env.FindFixture("Ash", "Birch").ID
 	env.SetAnswer(player, fixtureID, model.AnswerMaybe)
-	env.SetSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
+	env.SetAshSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
 	env.DiscardNotifications()
 
 	env.SetAnswer(player, fixtureID, model.AnswerMaybe)

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -15,7 +17,7 @@ import (
 )
 
 func listAshMembers(t *testing.T, env *testkit.Environment, viewer testkit.User) map[string]availability.Member {
-	result, err := env.Availability.GetSquadAvailability(t.Context(), viewer.ID, env.FindSquad("Ash").ID, nil)
+	result, err := env.Availability.GetSquadAvailability(t.Context(), viewer.ID, env.FindSquad("Ash").ID, uuid.Nil)
 	require.NoError(t, err)
 	members := map[string]availability.Member{}
 	for _, member := range result.Members {
@@ -51,7 +53,7 @@ func TestSetSelection_KeepsTheAnswer(t *testing.T) {
 	player := env.CreatePlayer("Joan", "Ash")
 	env.SetAnswer(player, env.FindFixture("Ash", "Birch").ID, model.AnswerMaybe)
 
-	env.SetSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
+	env.SetAshSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
 
 	assert.Equal(t, model.AnswerMaybe, *listAshMembers(t, env, player)["Joan"].Answer)
 }
@@ -59,7 +61,7 @@ func TestSetSelection_KeepsTheAnswer(t *testing.T) {
 func TestSetAnswer_KeepsTheSelection(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	player := env.CreatePlayer("Joan", "Ash")
-	env.SetSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
+	env.SetAshSelection(env.CreateConvenor("Margaret", "Ash"), player, true)
 
 	env.SetAnswer(player, env.FindFixture("Ash", "Birch").ID, model.AnswerNo)
 

@@ -13,7 +13,6 @@ import (
 	"gorm.io/gorm"
 
 	"walkingfootballsquad.org/server/internal/competition"
-	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/model"
 )
 
@@ -24,11 +23,12 @@ const (
 	halfTimeLength  = 10 * time.Minute
 )
 
-var calledOffPrefixes = map[model.FixtureStatus]string{model.FixturePostponed: "Postponed: ", model.FixtureCancelled: "Cancelled: "}
+var summaryPrefixByStatus = map[model.FixtureStatus]string{model.FixturePostponed: "Postponed: ", model.FixtureCancelled: "Cancelled: "}
 
 // Service builds calendar feeds.
 type Service struct {
-	DB *gorm.DB
+	DB       *gorm.DB
+	Fixtures *competition.FixtureCache
 }
 
 // BuildFeed returns the feed of a squad.
@@ -42,7 +42,7 @@ func (s *Service) BuildFeed(ctx context.Context, squadID uuid.UUID) (string, err
 	if err != nil {
 		return "", err
 	}
-	fixtures, err := database.FindRows[competition.Fixture](competition.QuerySquadFixtures(db, squadID))
+	fixtures, err := s.Fixtures.ListSquadFixtures(ctx, squadID, feedSquad.GradeID, feedSquad.GradeRevision)
 	if err != nil {
 		return "", err
 	}
@@ -62,13 +62,13 @@ func addEvent(feed *ics.Calendar, fixture competition.Fixture, duration time.Dur
 	event.SetDtStampTime(fixture.UpdatedAt)
 	event.SetStartAt(fixture.StartsAt)
 	event.SetEndAt(fixture.StartsAt.Add(duration))
-	event.SetSummary(calledOffPrefixes[fixture.Status] + fixture.GetMatchup())
+	event.SetSummary(summaryPrefixByStatus[fixture.Status] + fixture.GetMatchup())
 	event.SetDescription(fixture.GradeName + ", " + cmp.Or(fixture.FinalsName, fmt.Sprint("Round ", fixture.Round)))
 	if location := strings.Trim(fixture.Venue+", "+fixture.Address, ", "); location != "" {
 		event.SetLocation(location)
 	}
 	event.SetStatus(ics.ObjectStatusConfirmed)
-	if fixture.IsCalledOff() {
+	if fixture.IsPostponedOrCancelled() {
 		event.SetStatus(ics.ObjectStatusCancelled)
 	}
 }

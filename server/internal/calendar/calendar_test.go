@@ -24,7 +24,7 @@ func readFirstEvent(t *testing.T, env *testkit.Environment) ical.Props {
 func TestBuildFeed_KeepsPunctuationAndAccentsOfVenue(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	venue := `Parc Zoé, Oval 1; gate A\B, ` + strings.Repeat("é", 60)
-	env.UpdateFirstFixture("--venue", venue)
+	env.UpdateAshBirchFixture("--venue", venue)
 
 	location, err := readFirstEvent(t, env).Text(ical.PropLocation)
 
@@ -42,7 +42,7 @@ func TestBuildFeed_KeepsUIDAndRaisesSequenceOnChange(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	before := readFirstEvent(t, env)
 
-	env.UpdateFirstFixture("--starts-at", "2027-04-04 11:00")
+	env.UpdateAshBirchFixture("--starts-at", "2027-04-04 11:00")
 
 	after := readFirstEvent(t, env)
 	assert.Equal(t, before.Get(ical.PropUID), after.Get(ical.PropUID))
@@ -52,7 +52,7 @@ func TestBuildFeed_KeepsUIDAndRaisesSequenceOnChange(t *testing.T) {
 func TestBuildFeed_MarksPostponedFixture(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 
-	env.UpdateFirstFixture("--status", "postponed")
+	env.UpdateAshBirchFixture("--status", "postponed")
 
 	event := readFirstEvent(t, env)
 	assert.Equal(t, "Postponed: Ash v Birch", event.Get(ical.PropSummary).Value)
@@ -63,7 +63,7 @@ func TestCalendarRoute_NamesNoPerson(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	env.CreateReferee("Helen")
 
-	response := env.StartServer().Call("", http.MethodGet, "/squads/"+env.FindSquad("Ash").ID.String()+"/calendar.ics", nil)
+	response := env.StartServer().CallRoute("", http.MethodGet, "/squads/"+env.FindSquad("Ash").ID.String()+"/calendar.ics", nil)
 
 	require.Contains(t, response.Body, "END:VCALENDAR")
 	assert.NotContains(t, response.Body, "Helen")

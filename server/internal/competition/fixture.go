@@ -30,6 +30,14 @@ func (f Fixture) GetMatchup() string {
 	return f.HomeSquadName + " v " + f.AwaySquadName
 }
 
+// GetOpponentName returns the name of the squad that squadID plays against.
+func (f Fixture) GetOpponentName(squadID uuid.UUID) string {
+	if squadID == f.HomeSquadID {
+		return f.AwaySquadName
+	}
+	return f.HomeSquadName
+}
+
 // Describe returns "Ash v Birch, Sat 3 Apr at 9:00 am, Ash Park", for a notification.
 func (f Fixture) Describe(location *time.Location) string {
 	kickOff := f.StartsAt.In(location).Format("Mon 2 Jan at 3:04 pm")
@@ -73,11 +81,6 @@ func (s *Service) GetFixture(ctx context.Context, fixtureID uuid.UUID) (Fixture,
 func GetFixture(tx *gorm.DB, fixtureID uuid.UUID) (Fixture, error) {
 	return database.TakeRow[Fixture](QueryFixtures(tx).Where("fixtures.id = ?", fixtureID),
 		newFixtureNotFoundError(fixtureID))
-}
-
-// QuerySquadFixtures is QueryFixtures for one squad, soonest first.
-func QuerySquadFixtures(tx *gorm.DB, squadID uuid.UUID) *gorm.DB {
-	return QueryFixtures(tx).Where("? IN (fixtures.home_squad_id, fixtures.away_squad_id)", squadID).Order("fixtures.starts_at, fixtures.id")
 }
 
 func newFixtureNotFoundError(fixtureID uuid.UUID) error {

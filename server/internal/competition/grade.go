@@ -11,24 +11,32 @@ import (
 	"walkingfootballsquad.org/server/internal/model"
 )
 
-var errGradeNotFound = apperror.NewNotFound("no grade has that gradeId")
-
 // ListGrades returns every grade, newest season first.
 func (s *Service) ListGrades(ctx context.Context) ([]model.Grade, error) {
 	return database.FindRows[model.Grade](s.DB.WithContext(ctx).Order("season DESC, lower(name)"))
+}
+
+// GetGradeListRevision returns a value that differs after any change to the result of ListGrades.
+func (s *Service) GetGradeListRevision(ctx context.Context) (int64, error) {
+	var revision int64
+	result := s.DB.WithContext(ctx).Raw("SELECT revision FROM grade_list_revision").Find(&revision)
+	return revision, database.WrapError("select grade list revision", result)
 }
 
 // GetGradeRevision returns a value that differs after any change to a grade's fixtures or ladder.
 func (s *Service) GetGradeRevision(ctx context.Context, gradeID uuid.UUID) (int64, error) {
 	var revision int64
 	result := s.DB.WithContext(ctx).Raw("SELECT revision FROM grades WHERE id = ?", gradeID).Find(&revision)
-	return revision, database.RequireAffectedRow("select grade revision", result, errGradeNotFound)
+	return revision, database.RequireAffectedRow("select grade revision", result, newGradeNotFoundError(gradeID))
 }
 
 // GetGrade returns the grade with gradeID.
 func GetGrade(tx *gorm.DB, gradeID uuid.UUID) (model.Grade, error) {
-	return database.TakeRow[model.Grade](tx.Where("id = ?", gradeID),
-		errGradeNotFound)
+	return database.TakeRow[model.Grade](tx.Where("id = ?", gradeID), newGradeNotFoundError(gradeID))
+}
+
+func newGradeNotFoundError(gradeID uuid.UUID) error {
+	return apperror.NewNotFound("no grade has id %s", gradeID)
 }
 
 // GradeFilter narrows an admin query by grade. A zero field matches every grade.

@@ -13,7 +13,7 @@ import (
 
 func getLadder(t *testing.T, csv string) []competition.LadderRow {
 	env := testkit.NewEnvironment(t)
-	env.MustImport("round,date,home,away,result,status\n" + csv)
+	env.MustImportWithOverwrite("round,date,home,away,result,status\n" + csv)
 	rows, err := env.Competition.GetLadder(t.Context(), env.FindSquad("Birch").GradeID)
 	require.NoError(t, err)
 	return rows
@@ -59,7 +59,7 @@ func TestGetLadder_TotalsEveryColumn(t *testing.T) {
 
 func TestGetLadder_CountsOnlyFinalFixtures(t *testing.T) {
 	env := testkit.NewEnvironment(t)
-	env.MustImport("round,date,home,away,result\n1,3/4/27 9:00,Ash,Birch,postponed\n2,10/4/27 9:00,Ash,Birch,1-0\n3,17/4/27 9:00,Ash,Birch,0-0")
+	env.MustImportWithOverwrite("round,date,home,away,result\n1,3/4/27 9:00,Ash,Birch,postponed\n2,10/4/27 9:00,Ash,Birch,1-0\n3,17/4/27 9:00,Ash,Birch,0-0")
 	require.NoError(t, env.DB.Exec("UPDATE fixtures SET status = 'live' WHERE round = 2").Error)
 
 	rows, err := env.Competition.GetLadder(t.Context(), env.FindSquad("Ash").GradeID)

@@ -17,11 +17,11 @@ import (
 // Squad is a squad with the details of its club and grade.
 type Squad struct {
 	model.Squad
-	ClubName       string
-	CrestIndex     int
-	GradeName      string
-	Season         int
-	PlayersPerSide int
+	ClubName      string
+	CrestIndex    int
+	GradeName     string
+	Season        int
+	GradeRevision int64
 }
 
 // SquadSelector identifies a squad by name. Grade resolves a name that several squads share.
@@ -33,7 +33,7 @@ type SquadSelector struct {
 // QuerySquads starts a query whose rows scan into Squad, plus extraColumns.
 func QuerySquads(tx *gorm.DB, extraColumns ...string) *gorm.DB {
 	const columns = `squads.*, clubs.name AS club_name, clubs.crest_index,
-		grades.name AS grade_name, grades.season, grades.players_per_side`
+		grades.name AS grade_name, grades.season, grades.revision AS grade_revision`
 	return tx.Table("squads").
 		Select(append([]string{columns}, extraColumns...)).
 		Joins("JOIN clubs ON clubs.id = squads.club_id JOIN grades ON grades.id = squads.grade_id")

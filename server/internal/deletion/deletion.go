@@ -45,6 +45,11 @@ func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {
 	})
 }
 
+// CancelDeletion withdraws a user's request.
+func (s *Service) CancelDeletion(ctx context.Context, userID uuid.UUID) error {
+	return account.CancelDeletion(s.DB.WithContext(ctx), userID)
+}
+
 // ListRequests returns the pending deletions, oldest first.
 func (s *Service) ListRequests(ctx context.Context) ([]Request, error) {
 	return database.FindRows[Request](s.DB.WithContext(ctx).Raw(`

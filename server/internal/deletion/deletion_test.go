@@ -23,12 +23,12 @@ func TestCompleteDeletion_LeavesNoPersonalDataInAnyTable(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	user, convenor := env.CreatePlayer("Priya Nair", "Ash"), env.CreateConvenor("Margaret", "Ash")
 	require.NoError(t, env.Accounts.UpdateProfile(t.Context(), user.ID, account.ProfileUpdate{Phone: new("02 5550 1000")}))
-	env.UpdateFirstFixture("--referee", user.Email)
+	env.UpdateAshBirchFixture("--referee", user.Email)
 	for _, member := range []testkit.User{user, env.CreateChild(user, "Arjun", "Ash")} {
-		env.SetSelection(convenor, member, true)
+		env.SetAshSelection(convenor, member, true)
 		env.SetAnswer(member, env.FindFixture("Ash", "Birch").ID, model.AnswerNo)
 	}
-	env.PostMessage(user, "Hello")
+	env.PostAshMessage(user, "Hello")
 	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), user.ID))
 	require.Contains(t, dumpEveryTable(t, env), "arjun")
 
@@ -41,7 +41,7 @@ func TestCompleteDeletion_RefusesCancelledRequest(t *testing.T) {
 	env := testkit.NewEnvironment(t)
 	user := env.CreateUser("Priya")
 	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), user.ID))
-	require.NoError(t, env.Accounts.CancelDeletion(t.Context(), user.ID))
+	require.NoError(t, env.Deletions.CancelDeletion(t.Context(), user.ID))
 
 	_, err := env.RunAdmin("deletions", "complete", user.Email)
 
@@ -56,4 +56,12 @@ func TestListRequests_CountsDaysFromFirstRequest(t *testing.T) {
 	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), user.ID))
 
 	assert.Regexp(t, `priya@example.org +Priya +2027-04-01 +18\n`, env.MustRunAdmin("deletions", "list"))
+}
+
+func TestRequestDeletion_EmailsAdmin(t *testing.T) {
+	env := testkit.NewEnvironment(t)
+
+	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), env.CreateUser("Joan").ID))
+
+	assert.Equal(t, []string{"email admin: Data deletion request"}, env.DeliverNotifications())
 }

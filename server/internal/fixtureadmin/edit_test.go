@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/fixtureadmin"
 	"walkingfootballsquad.org/server/internal/model"
 	"walkingfootballsquad.org/server/internal/testkit"
@@ -14,13 +15,13 @@ import (
 func TestExportThenImport_ChangesNothing(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	env.CreateReferee("Helen")
-	env.UpdateFirstFixture("--status", "cancelled", "--venue", `=Parc "Été", north`, "--address", "'-1 Mill Lane")
+	env.UpdateAshBirchFixture("--status", "cancelled", "--venue", `=Parc "Été", north`, "--address", "'-1 Mill Lane")
 	env.MustRunAdmin("fixtures", "create", "Ash", "Birch", "--round", "1", "--starts-at", "2027-04-20 09:00")
 	env.MustRunAdmin("fixtures", "create", "Ash", "Elm", "--round", "Grand Final", "--starts-at", "2027-05-01 09:00")
 	env.MustRunAdmin("fixtures", "set-result", env.FindFixture("Cedar", "Elm").ID.String(), "3-0", "--reason", "Forfeit")
 	expected := env.MustRunAdmin("fixtures", "list")
 
-	report, err := env.Import(env.MustRunAdmin("fixtures", "export"), fixtureadmin.ImportOptions{Season: 2027})
+	report, err := env.ImportFixtures(env.MustRunAdmin("fixtures", "export"), fixtureadmin.ImportOptions{Season: 2027})
 
 	require.NoError(t, err)
 	assert.Equal(t, 6, report.Grades[0].UnchangedCount)
@@ -29,25 +30,25 @@ func TestExportThenImport_ChangesNothing(t *testing.T) {
 
 func TestExportFixtures_KeepsFormulaAsText(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
-	env.UpdateFirstFixture("--venue", "=1+1")
+	env.UpdateAshBirchFixture("--venue", "=1+1")
 
 	assert.Contains(t, env.MustRunAdmin("fixtures", "export"), ",'=1+1,")
 }
 
 func TestUpdateFixture_SchedulesPostponedFixtureOnNewDate(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
-	env.UpdateFirstFixture("--status", "postponed")
+	env.UpdateAshBirchFixture("--status", "postponed")
 
-	env.UpdateFirstFixture("--starts-at", "2027-04-20 09:00")
+	env.UpdateAshBirchFixture("--starts-at", "2027-04-20 09:00")
 
 	assert.Equal(t, model.FixtureScheduled, env.FindFixture("Ash", "Birch").Status)
 }
 
 func TestUpdateFixture_DropsAddressOfPreviousVenue(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
-	env.UpdateFirstFixture("--address", "1 Ash Road")
+	env.UpdateAshBirchFixture("--address", "1 Ash Road")
 
-	env.UpdateFirstFixture("--venue", "Oak Park")
+	env.UpdateAshBirchFixture("--venue", "Oak Park")
 
 	assert.Empty(t, env.FindFixture("Ash", "Birch").Address)
 }
@@ -76,4 +77,14 @@ func TestDeleteFixture_RefusesFixtureWithAnswers(t *testing.T) {
 	_, err := env.RunAdmin("fixtures", "delete", fixtureID.String())
 
 	testkit.RequireErrorCode(t, "in_use", err)
+}
+
+func TestUpdateFixture_RefusesRefereeWithUnverifiedEmail(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	_, err := env.Accounts.SignUp(t.Context(), account.Credentials{Email: "helen@example.org", Password: "password"}, "Helen")
+	require.NoError(t, err)
+
+	_, err = env.RunAdmin("fixtures", "update", env.FindFixture("Ash", "Birch").ID.String(), "--referee", "helen@example.org")
+
+	testkit.RequireErrorCode(t, "email_not_verified", err)
 }

@@ -69,7 +69,7 @@ type fileImport struct {
 	creations []fixtureChange
 }
 
-// ImportFixtures applies a fixture file in one transaction, or reports every fault and changes nothing.
+// ImportFixtures applies a fixture file in one transaction, or reports every invalid row and changes nothing.
 func (s *Service) ImportFixtures(ctx context.Context, source io.Reader, options ImportOptions) (ImportReport, error) {
 	file, err := fixturecsv.ReadFile(source)
 	if err != nil {

@@ -23,7 +23,7 @@ func describeChange(before model.Fixture, after competition.Fixture, location *t
 	game := after.Describe(location)
 	hasNewStatus := before.Status != after.Status
 	switch {
-	case hasNewStatus && after.IsCalledOff():
+	case hasNewStatus && after.IsPostponedOrCancelled():
 		return description{"Game " + string(after.Status), fmt.Sprintf("%s has been %s.", game, after.Status), true}
 	case hasNewStatus && after.Status == model.FixtureFinal:
 		score := fmt.Sprintf("%s %d–%d %s", after.HomeSquadName, *after.HomeScore, *after.AwayScore, after.AwaySquadName)
@@ -36,7 +36,7 @@ func describeChange(before model.Fixture, after competition.Fixture, location *t
 		return description{"New kick-off time", game + ".", true}
 	case before.Venue != after.Venue:
 		return description{"New venue", game + ".", true}
-	case hasNewStatus && before.IsCalledOff():
+	case hasNewStatus && before.IsPostponedOrCancelled():
 		return description{"Game back on", game + ".", true}
 	case hasNewStatus:
 		return description{title: "Game not started", body: game + " hasn't kicked off yet."}

@@ -19,8 +19,8 @@ import (
 // queryBatchSize keeps an IN list below PostgreSQL's parameter limit.
 const queryBatchSize = 1000
 
-// audienceRow is a changed fixture with the adults and parents of both squads.
-type audienceRow struct {
+// fixtureWithRecipients is a changed fixture with the adults and parents of both squads.
+type fixtureWithRecipients struct {
 	competition.Fixture
 	UserIDs []uuid.UUID `gorm:"serializer:json"`
 }
@@ -41,7 +41,7 @@ func NotifyMembers(outbox notification.Outbox, location *time.Location, skippedU
 	}
 	digests := map[uuid.UUID]digest{}
 	for fixtureIDs := range slices.Chunk(slices.Collect(maps.Keys(earlierByID)), queryBatchSize) {
-		rows, err := database.FindRows[audienceRow](competition.QueryFixtures(outbox.Tx, `(
+		rows, err := database.FindRows[fixtureWithRecipients](competition.QueryFixtures(outbox.Tx, `(
 			SELECT json_agg(DISTINCT account_user_id) FROM roster_entries WHERE squad_id IN (home.id, away.id)
 		) AS user_ids`).Where("fixtures.id IN ?", fixtureIDs).Order("fixtures.starts_at"))
 		if err != nil {
@@ -55,7 +55,7 @@ func NotifyMembers(outbox notification.Outbox, location *time.Location, skippedU
 	return queueDigests(outbox, digests)
 }
 
-func addToDigests(digests map[uuid.UUID]digest, before model.Fixture, after audienceRow, location *time.Location) {
+func addToDigests(digests map[uuid.UUID]digest, before model.Fixture, after fixtureWithRecipients, location *time.Location) {
 	change := describeChange(before, after.Fixture, location)
 	changesByUserID := describeForReferees(before, after.Fixture, change, location)
 	for _, userID := range after.UserIDs {

@@ -24,24 +24,53 @@ func TestUpdateFixture_PushesAndEmailsEachKindOfChange(t *testing.T) {
 			env := testkit.NewSeasonEnvironment(t)
 			env.CreatePlayer("Joan", "Ash")
 
-			env.UpdateFirstFixture(flag)
+			env.UpdateAshBirchFixture(flag)
 
 			assert.Equal(t, []string{"email joan: " + expectedTitle, "push joan: " + expectedTitle}, env.DeliverNotifications())
 		})
 	}
 }
 
-func TestUpdateFixture_TellsBothSquadsParentsAndRefereeDespiteMute(t *testing.T) {
+func TestUpdateFixture_NotifiesBothSquadsParentsAndReferee(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
-	env.MuteSquad(env.CreatePlayer("Home", "Ash"))
+	env.CreatePlayer("Home", "Ash")
 	env.CreateChild(env.CreateClubMember("Parent", "Birch"), "Ruby", "Birch")
 	env.CreatePlayer("Unrelated", "Cedar")
 	env.CreateReferee("Referee")
 
-	env.UpdateFirstFixture("--venue", "Oak Park")
+	env.UpdateAshBirchFixture("--venue", "Oak Park")
 
 	env.DeliverNotifications()
 	assert.ElementsMatch(t, []string{"home", "parent", "referee"}, env.PushSender.List()[0].Tokens)
+}
+
+func TestUpdateFixture_NotifiesMutedMember(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.MuteAshThread(env.CreatePlayer("Joan", "Ash"))
+
+	env.UpdateAshBirchFixture("--venue", "Oak Park")
+
+	assert.Contains(t, env.DeliverNotifications(), "push joan: New venue")
+}
+
+func TestUpdateFixture_RequestsNewAnswerAfterDateChange(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.CreatePlayer("Joan", "Ash")
+
+	env.UpdateAshBirchFixture("--starts-at", "2027-04-04 09:00")
+
+	env.DeliverNotifications()
+	assert.Contains(t, env.PushSender.List()[0].Body, "tell us again whether you can play")
+}
+
+func TestUpdateFixture_EmailsReversalOfPostponement(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	env.UpdateAshBirchFixture("--status", "postponed")
+	env.CreatePlayer("Joan", "Ash")
+
+	env.UpdateAshBirchFixture("--status", "scheduled")
+
+	assert.Equal(t, []string{"email joan: Game back on", "push joan: Game back on"}, env.DeliverNotifications())
 }
 
 func TestKickOffAndFullTime_PushToPlayersWithoutEmail(t *testing.T) {
@@ -64,7 +93,7 @@ func TestImport_SendsEachPersonOneSummary(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	env.CreatePlayer("Joan", "Ash")
 
-	env.MustImport(movedVenuesCSV)
+	env.MustImportWithOverwrite(movedVenuesCSV)
 
 	assert.Equal(t, []string{"email joan: 2 games have changed", "push joan: 2 games have changed"}, env.DeliverNotifications())
 }
@@ -74,17 +103,17 @@ func TestImport_SendsNothingForPastFixtures(t *testing.T) {
 	env.CreatePlayer("Joan", "Ash")
 	env.Clock.Set(env.ParseTime("2027-04-11 09:00"))
 
-	env.MustImport(movedVenuesCSV)
+	env.MustImportWithOverwrite(movedVenuesCSV)
 
 	assert.Empty(t, env.DeliverNotifications())
 }
 
-func TestReassignment_TellsOnlyBothReferees(t *testing.T) {
+func TestReassignment_NotifiesOnlyBothReferees(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	env.CreatePlayer("Joan", "Ash")
 	env.CreateReferee("Helen")
 
-	env.UpdateFirstFixture("--referee", env.CreateUser("Colin").Email)
+	env.UpdateAshBirchFixture("--referee", env.CreateUser("Colin").Email)
 
 	assert.Equal(t, []string{
 		"email colin: You're refereeing this game", "email helen: You're no longer refereeing this game",

@@ -38,16 +38,24 @@ func (h *Handlers) SetAvailability(ctx context.Context, request api.SetAvailabil
 
 // GetSquad handles GET /squads/{id}.
 func (h *Handlers) GetSquad(ctx context.Context, request api.GetSquadRequestObject) (api.GetSquadResponseObject, error) {
-	result, err := h.Availability.GetSquadAvailability(ctx, getCaller(ctx).UserID, request.ID, request.Params.FixtureID)
+	result, err := h.Availability.GetSquadAvailability(ctx, getCaller(ctx).UserID, request.ID, getValueOrZero(request.Params.FixtureID))
 	if err != nil {
 		return nil, err
+	}
+	toSquadFixture := func(fixture competition.Fixture) api.SquadFixture {
+		return api.SquadFixture{
+			ID:           fixture.ID,
+			StartsAt:     h.toLocalTime(fixture.StartsAt),
+			Status:       api.FixtureStatus(fixture.Status),
+			OpponentName: fixture.GetOpponentName(request.ID),
+		}
 	}
 	return api.GetSquad200JSONResponse{
 		ID:               request.ID,
 		Name:             result.SquadName,
 		PlayersPerSide:   result.PlayersPerSide,
-		Fixture:          mapPointer(result.Fixture, h.toSquadFixture),
-		UpcomingFixtures: mapSlice(result.UpcomingFixtures, h.toSquadFixture),
+		Fixture:          mapPointer(result.Fixture, toSquadFixture),
+		UpcomingFixtures: mapSlice(result.UpcomingFixtures, toSquadFixture),
 		Members:          mapSlice(result.Members, toSquadMember),
 		LastReminderAt:   mapPointer(result.LastReminderAt, h.toLocalTime),
 	}, nil
@@ -90,15 +98,6 @@ func (h *Handlers) toAvailability(stored model.Availability, person model.Person
 		SetByUserID: stored.SetByUserID,
 		Selected:    stored.Selected,
 		UpdatedAt:   h.toLocalTime(stored.UpdatedAt),
-	}
-}
-
-func (h *Handlers) toSquadFixture(fixture competition.SquadFixture) api.SquadFixture {
-	return api.SquadFixture{
-		ID:           fixture.ID,
-		StartsAt:     h.toLocalTime(fixture.StartsAt),
-		Status:       api.FixtureStatus(fixture.Status),
-		OpponentName: fixture.OpponentName,
 	}
 }
 

@@ -56,7 +56,7 @@ func TestEveryOperation_RefusesInvalidInputWith4xx(t *testing.T) {
 	})
 }
 
-func TestEveryOperation_SurvivesExtremeValues(t *testing.T) {
+func TestEveryOperation_ReturnsNo5xxForExtremeValues(t *testing.T) {
 	runForEachOperation(t, func(t *testing.T, tested operation, association testAssociation) {
 		bodies := slices.Concat([]string{"{}", "null"},
 			listMutations(tested.body, stringValuePattern, `""`, "null", `"0000-01-01T00:00:00+23:00"`, `"9999-12-31T23:59:59-23:00"`, strconv.Quote(uuid.NewString())),

@@ -6,18 +6,8 @@ import (
 	"github.com/google/uuid"
 
 	"walkingfootballsquad.org/server/api"
-	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/squad"
 )
-
-// ListClubSquads handles GET /clubs/{id}/squads.
-func (h *Handlers) ListClubSquads(ctx context.Context, request api.ListClubSquadsRequestObject) (api.ListClubSquadsResponseObject, error) {
-	squads, err := h.Competition.ListClubSquads(ctx, request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return api.ListClubSquads200JSONResponse(mapSlice(squads, toClubSquad)), nil
-}
 
 // CreateChild handles POST /children.
 func (h *Handlers) CreateChild(ctx context.Context, request api.CreateChildRequestObject) (api.CreateChildResponseObject, error) {
@@ -40,10 +30,6 @@ func (h *Handlers) UpdateChild(ctx context.Context, request api.UpdateChildReque
 // DeleteChild handles DELETE /children/{id}.
 func (h *Handlers) DeleteChild(ctx context.Context, request api.DeleteChildRequestObject) (api.DeleteChildResponseObject, error) {
 	return api.DeleteChild204Response{}, h.Squads.DeleteChild(ctx, getCaller(ctx).UserID, request.ID)
-}
-
-func toClubSquad(row competition.Squad) api.ClubSquad {
-	return api.ClubSquad{ID: row.ID, Name: row.Name, CrestIndex: row.CrestIndex, GradeName: row.GradeName, Season: row.Season}
 }
 
 func toChildInput(body api.ChildRequest) squad.ChildInput {

@@ -17,6 +17,15 @@ func (h *Handlers) ListClubs(ctx context.Context, _ api.ListClubsRequestObject) 
 	return api.ListClubs200JSONResponse(mapSlice(clubs, toClub)), nil
 }
 
+// ListClubSquads handles GET /clubs/{id}/squads.
+func (h *Handlers) ListClubSquads(ctx context.Context, request api.ListClubSquadsRequestObject) (api.ListClubSquadsResponseObject, error) {
+	squads, err := h.Competition.ListClubSquads(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.ListClubSquads200JSONResponse(mapSlice(squads, toClubSquad)), nil
+}
+
 // ListGrades handles GET /grades.
 func (h *Handlers) ListGrades(ctx context.Context, _ api.ListGradesRequestObject) (api.ListGradesResponseObject, error) {
 	grades, err := h.Competition.ListGrades(ctx)
@@ -109,4 +118,8 @@ func toLadderRow(row competition.LadderRow) api.LadderRow {
 		Gd:        row.GoalDifference,
 		Points:    row.Points,
 	}
+}
+
+func toClubSquad(row competition.Squad) api.ClubSquad {
+	return api.ClubSquad{ID: row.ID, Name: row.Name, CrestIndex: row.CrestIndex, GradeName: row.GradeName, Season: row.Season}
 }

@@ -124,7 +124,7 @@ func newTestAssociation(t *testing.T) testAssociation {
 	ash := env.FindSquad("Ash")
 	return testAssociation{env, env.StartServer(), users, map[string]any{
 		"club": ash.ClubID, "grade": ash.GradeID, "squad": ash.ID, "fixture": env.FindFixture("Ash", "Birch").ID,
-		"child": users["parent"].Person.ID, "message": env.PostMessage(users["member"], "Hello").ID,
+		"child": users["parent"].Person.ID, "message": env.PostAshMessage(users["member"], "Hello").ID,
 		"now": env.Clock.Now().Format(time.RFC3339), "number": 1,
 	}}
 }
@@ -140,5 +140,5 @@ func (a testAssociation) sendRequest(role, method, path, body string) testkit.Re
 		}
 		return fmt.Sprint(a.values[name])
 	}
-	return a.server.Call(a.users[role].Token, method, os.Expand(path, getValue), os.Expand(body, getValue))
+	return a.server.CallRoute(a.users[role].Token, method, os.Expand(path, getValue), os.Expand(body, getValue))
 }

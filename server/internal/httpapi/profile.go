@@ -39,7 +39,7 @@ func (h *Handlers) RequestDeletion(ctx context.Context, _ api.RequestDeletionReq
 
 // CancelDeletion handles DELETE /me/deletion.
 func (h *Handlers) CancelDeletion(ctx context.Context, _ api.CancelDeletionRequestObject) (api.CancelDeletionResponseObject, error) {
-	return api.CancelDeletion204Response{}, h.Accounts.CancelDeletion(ctx, getCaller(ctx).UserID)
+	return api.CancelDeletion204Response{}, h.Deletions.CancelDeletion(ctx, getCaller(ctx).UserID)
 }
 
 func (h *Handlers) loadUser(ctx context.Context, userID uuid.UUID) (api.User, error) {

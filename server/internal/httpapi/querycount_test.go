@@ -37,8 +37,8 @@ func TestPrivateReads_UseSameQueryCountForMoreRows(t *testing.T) {
 
 	for index := range 5 {
 		env.CreateChild(user, fmt.Sprint("Child ", index), "Ash")
-		env.PostMessage(env.CreatePlayer(fmt.Sprint("Player ", index), "Ash"), "Hello")
-		env.MustImport(fmt.Sprintf("round,date,home,away\n%d,1/5/27 9:00,Ash,Elm", index+3))
+		env.PostAshMessage(env.CreatePlayer(fmt.Sprint("Player ", index), "Ash"), "Hello")
+		env.MustImportWithOverwrite(fmt.Sprintf("round,date,home,away\n%d,1/5/27 9:00,Ash,Elm", index+3))
 	}
 
 	assert.Equal(t, expectedCounts, countQueries())

@@ -7,7 +7,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
@@ -25,8 +24,6 @@ import (
 	"walkingfootballsquad.org/server/internal/squad"
 	"walkingfootballsquad.org/server/internal/thread"
 )
-
-const minGzipBytes = 1024
 
 // Handlers implements api.StrictServerInterface.
 type Handlers struct {
@@ -69,9 +66,9 @@ func NewRouter(handlers *Handlers, options RouterOptions) (http.Handler, error) 
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.NewNotFound("no such route")) })
 	router.GET("/ws", handlers.serveSocket)
 
-	cache := &gradeCache{competition: handlers.Competition}
+	cache := &responseCache{competition: handlers.Competition}
 	operations := router.Group("", limitRequest, handlers.authenticateRequest,
-		addETag, cache.handleRequest, gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minGzipBytes)))
+		addETag, cache.handleRequest, compressResponse)
 	strictHandler := api.NewStrictHandlerWithOptions(handlers, []api.StrictMiddlewareFunc{detachContext},
 		api.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  writeBodyError,

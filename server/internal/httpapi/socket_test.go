@@ -55,7 +55,7 @@ func TestSocket_DeliversNothingToRemovedMember(t *testing.T) {
 	authorSocket := removed.server.JoinThread(author.Token, removed.FindSquad("Ash").ID)
 	removed.MustRunAdmin("squads", "remove-member", "Ash", removed.player.Email)
 
-	removed.PostMessage(author, "Hello")
+	removed.PostAshMessage(author, "Hello")
 
 	testkit.ReadPayload[api.Message](authorSocket, "message:new")
 	require.NoError(t, removed.socket.SendFrame("ping", nil))
@@ -83,8 +83,8 @@ func TestSocket_RefusesJoinOfAnotherSquad(t *testing.T) {
 func TestSocket_ClosesOnLogout(t *testing.T) {
 	member := newTestThread(t)
 
-	member.server.Call(member.player.Token, http.MethodPost, "/auth/logout", nil)
-	member.PostMessage(member.CreatePlayer("Colin", "Ash"), "Hello")
+	member.server.CallRoute(member.player.Token, http.MethodPost, "/auth/logout", nil)
+	member.PostAshMessage(member.CreatePlayer("Colin", "Ash"), "Hello")
 
 	requireClosed(t, member.socket)
 }
@@ -101,8 +101,9 @@ func TestSocket_ClosesWhenListenerLosesItsConnection(t *testing.T) {
 func TestSocket_ClosesOnOversizedFrame(t *testing.T) {
 	member := newTestThread(t)
 
-	// The server can close the socket before the write completes.
-	if member.socket.SendFrame("message:send", api.MessageDraft{ClientID: "c1", Text: strings.Repeat("x", 16<<10)}) == nil {
-		requireClosed(t, member.socket)
+	if err := member.socket.SendFrame("message:send", api.MessageDraft{ClientID: "c1", Text: strings.Repeat("x", 16<<10)}); err != nil {
+		t.Log("the server closed the socket during the write:", err)
 	}
+
+	requireClosed(t, member.socket)
 }

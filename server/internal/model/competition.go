@@ -96,12 +96,12 @@ func (f Fixture) IsRefereedBy(userID uuid.UUID) bool {
 	return f.RefereeUserID != nil && *f.RefereeUserID == userID
 }
 
-// IsCalledOff reports whether the fixture is postponed or cancelled.
-func (f Fixture) IsCalledOff() bool {
+// IsPostponedOrCancelled reports whether the fixture is postponed or cancelled.
+func (f Fixture) IsPostponedOrCancelled() bool {
 	return f.Status == FixturePostponed || f.Status == FixtureCancelled
 }
 
-// IsClosedToReferee reports whether the admin has called the fixture off or decided its result.
+// IsClosedToReferee reports whether the admin has postponed or cancelled the fixture, or set its result.
 func (f Fixture) IsClosedToReferee() bool {
-	return f.IsCalledOff() || f.ResultSource == ResultSourceAdmin
+	return f.IsPostponedOrCancelled() || f.ResultSource == ResultSourceAdmin
 }

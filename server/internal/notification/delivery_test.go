@@ -17,7 +17,7 @@ func TestRegisterPushToken_TakesTokenFromPreviousUser(t *testing.T) {
 	env.CreatePlayer("Joan", "Ash")
 	require.NoError(t, env.Notifications.RegisterPushToken(t.Context(), env.CreateUser("Colin").SessionID, "joan"))
 
-	env.PostMessage(env.CreatePlayer("Margaret", "Ash"), "Hello")
+	env.PostAshMessage(env.CreatePlayer("Margaret", "Ash"), "Hello")
 
 	assert.Empty(t, env.DeliverNotifications())
 }
@@ -28,32 +28,6 @@ func TestRevokeSession_DeletesItsPushToken(t *testing.T) {
 	require.NoError(t, env.Accounts.RevokeSession(t.Context(), env.CreateUser("Joan").SessionID))
 
 	assert.Zero(t, env.CountRows("push_tokens"))
-}
-
-func TestRequestMembership_EmailsAdmin(t *testing.T) {
-	env := testkit.NewSeasonEnvironment(t)
-
-	env.CreatePendingMember("Joan", "Ash")
-
-	assert.Equal(t, []string{"email admin: New membership request"}, env.DeliverNotifications())
-}
-
-func TestRequestDeletion_EmailsAdmin(t *testing.T) {
-	env := testkit.NewEnvironment(t)
-
-	require.NoError(t, env.Deletions.RequestDeletion(t.Context(), env.CreateUser("Joan").ID))
-
-	assert.Equal(t, []string{"email admin: Data deletion request"}, env.DeliverNotifications())
-}
-
-func TestMembershipDecision_EmailsApplicant(t *testing.T) {
-	env := testkit.NewSeasonEnvironment(t)
-	user := env.CreatePendingMember("Joan", "Ash")
-	for decision, expected := range map[string]string{"approve": "email joan: Welcome to Ash", "reject": "email joan: Your membership of Ash"} {
-		env.MustRunAdmin("memberships", decision, user.Email)
-
-		assert.Contains(t, env.DeliverNotifications(), expected)
-	}
 }
 
 func TestDeliverEntry_KeepsFailedEntryForThreeDays(t *testing.T) {

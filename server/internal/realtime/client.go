@@ -36,7 +36,7 @@ func (c *Client) Send(frame []byte) {
 	}
 }
 
-// ReadFrame returns the next frame, or an error once the socket is closed, silent or over the size limit.
+// ReadFrame returns the next frame, or an error once the socket is closed, idle for readTimeout or over the size limit.
 func (c *Client) ReadFrame() ([]byte, error) {
 	if err := c.extendReadDeadline(); err != nil {
 		return nil, err

@@ -48,5 +48,5 @@ func PublishEvent(tx *gorm.DB, event Event) error {
 	if err != nil {
 		return fmt.Errorf("encode %s event: %w", event.Kind, err)
 	}
-	return database.WrapError("notify", tx.Exec("SELECT pg_notify(?, ?)", channelName, string(payload)))
+	return database.WrapError("publish "+string(event.Kind)+" event", tx.Exec("SELECT pg_notify(?, ?)", channelName, string(payload)))
 }

@@ -84,8 +84,8 @@ func (h *Hub) AddClient(connection *websocket.Conn, session model.Session) *Clie
 		client.disconnect()
 		return client
 	}
-	if siblings := h.clientsByTopic[session.ID]; len(siblings) >= maxClientsPerSession {
-		h.removeClient(siblings[0])
+	if sessionClients := h.clientsByTopic[session.ID]; len(sessionClients) >= maxClientsPerSession {
+		h.removeClient(sessionClients[0])
 	}
 	h.addSubscription(client, session.ID)
 	return client

@@ -15,7 +15,7 @@ import (
 
 const (
 	reconnectDelay = 500 * time.Millisecond
-	// idleInterval is the silence after which the listener checks that its connection is alive.
+	// idleInterval is the idle time after which the listener checks that its connection is alive.
 	idleInterval = 30 * time.Second
 	queryTimeout = 5 * time.Second
 )

@@ -11,8 +11,8 @@ import (
 	"walkingfootballsquad.org/server/internal/model"
 )
 
-// listedAfterKickOff keeps a match available to a referee who finishes its log later.
-const listedAfterKickOff = 48 * time.Hour
+// assignmentGracePeriod keeps a match available to a referee who finishes its log later.
+const assignmentGracePeriod = 48 * time.Hour
 
 // Download is everything needed to referee a match offline.
 type Download struct {
@@ -32,7 +32,7 @@ type Player struct {
 func (s *Service) ListAssignments(ctx context.Context, userID uuid.UUID) ([]competition.Fixture, error) {
 	return database.FindRows[competition.Fixture](competition.QueryFixtures(s.DB.WithContext(ctx)).
 		Where("fixtures.referee_user_id = ?", userID).
-		Where("fixtures.starts_at > ? OR fixtures.status = ?", s.Now().Add(-listedAfterKickOff), model.FixtureLive).
+		Where("fixtures.starts_at > ? OR fixtures.status = ?", s.Now().Add(-assignmentGracePeriod), model.FixtureLive).
 		Order("fixtures.starts_at, fixtures.id"))
 }
 

@@ -2,17 +2,16 @@ package referee_test
 
 import (
 	"fmt"
-	"net/http"
 	"slices"
 	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"walkingfootballsquad.org/server/internal/account"
 	"walkingfootballsquad.org/server/internal/fixtureadmin/fixturecsv"
 	"walkingfootballsquad.org/server/internal/model"
 	"walkingfootballsquad.org/server/internal/referee"
@@ -57,16 +56,6 @@ func (m testMatch) uploadEvents(events []model.MatchEvent) error {
 func (m testMatch) describeOutcome() string {
 	fixture := m.getFixture()
 	return fmt.Sprint(fixture.Status, " ", fixturecsv.GetScore(fixture))
-}
-
-func (m testMatch) getFirstCardLabel() string {
-	timeline, err := m.Referee.ListTimeline(m.t.Context(), m.getFixture())
-	require.NoError(m.t, err)
-	return timeline[0].PlayerLabel
-}
-
-func buildCard(person model.PersonRef) model.MatchEvent {
-	return model.MatchEvent{Type: model.EventCard, Team: model.TeamHome, CardColour: "yellow", PlayerKind: person.Kind, PersonColumns: person.ToColumns()}
 }
 
 func TestUploadEvents_SkipsStoredEventsOfOverlappingBatch(t *testing.T) {
@@ -121,7 +110,7 @@ func TestUploadEvents_RefusesClosedFixtureUntilReopened(t *testing.T) {
 			match.MustRunAdmin(strings.Fields("fixtures " + fmt.Sprintf(commandLine, match.getFixture().ID))...)
 			testkit.RequireErrorCode(t, "fixture_closed", match.uploadEvents(log))
 
-			match.UpdateFirstFixture("--status", "scheduled")
+			match.UpdateAshBirchFixture("--status", "scheduled")
 
 			require.NoError(t, match.uploadEvents(log))
 			assert.Equal(t, "live 1-0", match.describeOutcome())
@@ -151,51 +140,11 @@ func TestUploadEvents_RefusesUndoOfEarlierClockEvent(t *testing.T) {
 	testkit.RequireErrorCode(t, "invalid_request", match.uploadEvents(log))
 }
 
-func TestPublicFixture_HidesNameOfCardedChild(t *testing.T) {
-	match := newTestMatch(t)
-	child := match.CreateChild(match.CreateClubMember("Priya", "Ash"), "Arjun", "Ash")
-	require.NoError(t, match.uploadEvents(match.buildLog(startEvent, buildCard(child.Person))))
-
-	response := match.StartServer().Call("", http.MethodGet, "/fixtures/"+match.getFixture().ID.String(), nil)
-
-	assert.Contains(t, response.Body, "Junior player")
-	assert.NotContains(t, response.Body, "Arjun")
-}
-
-func TestListTimeline_LabelsDeletedPlayerAsFormerMember(t *testing.T) {
-	match := newTestMatch(t)
-	player := match.CreatePlayer("Joan", "Ash")
-	require.NoError(t, match.uploadEvents(match.buildLog(startEvent, buildCard(player.Person))))
-	require.Equal(t, "Joan", match.getFirstCardLabel())
-
-	require.NoError(t, account.DeleteUser(match.DB, player.ID))
-
-	assert.Equal(t, "Former member", match.getFirstCardLabel())
-}
-
-func TestListTimeline_DoesNotNameUserOutsideBothRosters(t *testing.T) {
-	match := newTestMatch(t)
-
-	require.NoError(t, match.uploadEvents(match.buildLog(startEvent, buildCard(match.CreateUser("Joan").Person))))
-
-	assert.Equal(t, "Former member", match.getFirstCardLabel())
-}
-
-func TestDownloadMatch_ListsPickedPlayersFirst(t *testing.T) {
-	match := newTestMatch(t)
-	match.SetSelection(match.CreateConvenor("Anh", "Ash"), match.CreatePlayer("Zoe", "Ash"), true)
-
-	download, err := match.Referee.DownloadMatch(t.Context(), match.user.ID, match.getFixture().ID)
-
-	require.NoError(t, err)
-	assert.Equal(t, "Zoe", download.Rosters[download.Fixture.HomeSquadID][0].PersonName)
-}
-
 func TestImport_KeepsRefereedResult(t *testing.T) {
 	match := newTestMatch(t)
 	require.NoError(t, match.uploadEvents(match.buildLog(startEvent, homeGoal, endEvent)))
 
-	match.MustImport("round,date,home,away,result\n1,,Ash,Birch,0-5")
+	match.MustImportWithOverwrite("round,date,home,away,result\n1,,Ash,Birch,0-5")
 
 	assert.Equal(t, "final 1-0", match.describeOutcome())
 }
@@ -210,13 +159,45 @@ func TestUpdateFixture_RefusesToRescheduleStartedFixture(t *testing.T) {
 }
 
 func TestUploadEvents_AcceptsLogOfMovedFixtureOnlyFromItsNewDay(t *testing.T) {
-	for recordedAt, isAccepted := range map[string]bool{"2027-04-03 09:00": false, "2027-05-15 09:00": true} {
+	for recordedAt, expectedCode := range map[string]string{"2027-04-03 09:00": "fixture_closed", "2027-05-15 09:00": ""} {
 		match := newTestMatch(t)
-		match.UpdateFirstFixture("--starts-at", "2027-05-15 09:00")
+		match.UpdateAshBirchFixture("--starts-at", "2027-05-15 09:00")
 		match.Clock.Set(match.ParseTime(recordedAt))
 
 		err := match.uploadEvents(match.buildLog(startEvent, endEvent))
 
-		assert.Equal(t, isAccepted, err == nil, recordedAt)
+		assert.Equal(t, expectedCode, testkit.GetErrorCode(err), recordedAt)
 	}
+}
+
+func TestUploadEvents_RefusesDeviceTimeOutOfRange(t *testing.T) {
+	match := newTestMatch(t)
+
+	for _, year := range []int{0, 9999} {
+		log := match.buildLog(startEvent)
+		log[0].DeviceTime = time.Date(year, time.December, 31, 0, 0, 0, 0, time.UTC)
+
+		testkit.RequireErrorCode(t, "invalid_request", match.uploadEvents(log))
+	}
+}
+
+func TestUploadEvents_NotifiesPlayersOfUndoneStart(t *testing.T) {
+	match := newTestMatch(t)
+	log := match.buildLog(startEvent, model.MatchEvent{Type: model.EventUndo})
+	log[1].TargetEventID = &log[0].ID
+	require.NoError(t, match.uploadEvents(log[:1]))
+	match.CreatePlayer("Joan", "Ash")
+
+	require.NoError(t, match.uploadEvents(log))
+
+	assert.Equal(t, []string{"push joan: Game not started"}, match.DeliverNotifications())
+}
+
+func TestImport_RefusesToRescheduleStartedFixture(t *testing.T) {
+	match := newTestMatch(t)
+	require.NoError(t, match.uploadEvents(match.buildLog(startEvent)))
+
+	_, err := match.ImportFixtures("round,date,home,away\n1,20/4/27 9:00,Ash,Birch", testkit.NewImportOptions())
+
+	assert.ErrorContains(t, err, "started")
 }

@@ -25,7 +25,7 @@ func validateEvent(event model.MatchEvent, log []model.MatchEvent) error {
 	case event.Type == model.EventUndo && (event.TargetEventID == nil || !isUndoable(*event.TargetEventID, log)):
 		validationMessage = "targetEventId must be a standing goal or card, or the latest clock event"
 	case event.DeviceTime.Year() < 1970 || event.DeviceTime.Year() > 9000:
-		validationMessage = "deviceTime is out of range"
+		validationMessage = "deviceTime must have a year from 1970 to 9000"
 	default:
 		return nil
 	}

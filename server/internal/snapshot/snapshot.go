@@ -55,7 +55,7 @@ const entriesSQL = `(
 func (s *Service) GetSnapshot(ctx context.Context, userID uuid.UUID) (Snapshot, error) {
 	result := Snapshot{SavedAt: s.Now()}
 	entries, err := database.FindRows[Entry](s.DB.WithContext(ctx).Raw(entriesSQL, map[string]any{
-		"userID": userID, "since": result.SavedAt.Add(-availability.ListedAfterKickOff), "limit": maxEntryCount,
+		"userID": userID, "since": result.SavedAt.Add(-availability.UpcomingGracePeriod), "limit": maxEntryCount,
 	}))
 	for _, entry := range entries {
 		if entry.IsRefereed {

@@ -16,16 +16,6 @@ func getSnapshot(t *testing.T, env *testkit.Environment, user testkit.User) snap
 	return result
 }
 
-func TestGetSnapshot_OmitsPostponedFixture(t *testing.T) {
-	env := testkit.NewSeasonEnvironment(t)
-	env.UpdateFirstFixture("--status", "postponed")
-
-	games := getSnapshot(t, env, env.CreatePlayer("Joan", "Ash")).Games
-
-	require.Len(t, games, 1)
-	assert.Equal(t, "Cedar", games[0].Opponent)
-}
-
 func TestGetSnapshot_ListsGameOfParentAndChildOnce(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 
@@ -38,4 +28,16 @@ func TestGetSnapshot_NamesBothSquadsOfRefereedMatch(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 
 	assert.Equal(t, "Ash v Birch", getSnapshot(t, env, env.CreateReferee("Helen")).RefereedMatches[0].Opponent)
+}
+
+func TestGetSnapshot_OmitsPostponedOrCancelledFixture(t *testing.T) {
+	for _, status := range []string{"postponed", "cancelled"} {
+		env := testkit.NewSeasonEnvironment(t)
+		env.UpdateAshBirchFixture("--status", status)
+
+		games := getSnapshot(t, env, env.CreatePlayer("Joan", "Ash")).Games
+
+		require.Len(t, games, 1, status)
+		assert.Equal(t, "Cedar", games[0].Opponent)
+	}
 }

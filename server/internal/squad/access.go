@@ -25,16 +25,7 @@ type Access struct {
 	IsConvenor bool
 }
 
-// RequireAccess refuses a user who is neither in the squad nor the parent of a child in it.
-func RequireAccess(tx *gorm.DB, userID, squadID uuid.UUID) (Access, error) {
-	entries, err := database.FindRows[model.RosterEntry](tx.Where("squad_id = ? AND account_user_id = ?", squadID, userID))
-	if err != nil {
-		return Access{}, err
-	}
-	return RequireAccessInRoster(tx, userID, entries)
-}
-
-// RequireAccessInRoster is RequireAccess for a caller that has already read the squad's roster.
+// RequireAccessInRoster refuses a user who is neither in roster nor the parent of a child in it.
 func RequireAccessInRoster(tx *gorm.DB, userID uuid.UUID, roster []model.RosterEntry) (Access, error) {
 	isParent := false
 	for _, entry := range roster {
@@ -65,7 +56,11 @@ func RequireApprovedMembership(tx *gorm.DB, userID uuid.UUID) (model.ClubMembers
 
 // RequireConvenor refuses a user who is not a convenor of the squad.
 func RequireConvenor(tx *gorm.DB, userID, squadID uuid.UUID) error {
-	access, err := RequireAccess(tx, userID, squadID)
+	entries, err := database.FindRows[model.RosterEntry](tx.Where("squad_id = ? AND account_user_id = ?", squadID, userID))
+	if err != nil {
+		return err
+	}
+	access, err := RequireAccessInRoster(tx, userID, entries)
 	if err == nil && !access.IsConvenor {
 		return apperror.NewForbidden("the user is not a convenor of squad %s", squadID)
 	}

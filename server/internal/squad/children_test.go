@@ -47,7 +47,7 @@ func TestCreateChild_RefusesEleventhChild(t *testing.T) {
 	testkit.RequireErrorCode(t, "child_limit_reached", err)
 }
 
-func TestCreateChild_RefusesBirthYearOutsideChildhood(t *testing.T) {
+func TestCreateChild_RefusesBirthYearOutOfRange(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	parent := env.CreateClubMember("Priya", "Ash")
 	for _, birthYear := range []int{0, 2008, 2028} {
@@ -70,21 +70,24 @@ func TestCreateChild_StoresRepeatedRequestOnce(t *testing.T) {
 func TestUpdateChild_ReplacesNameAndSquads(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	env.MustRunAdmin("squads", "update", "Cedar", "--club", "Ash")
-	child := env.CreateChild(env.CreateClubMember("Priya", "Ash"), "Ruby", "Ash")
+	parent := env.CreateClubMember("Priya", "Ash")
+	child := env.CreateChild(parent, "Ruby", "Ash")
 
-	expected, err := env.Squads.UpdateChild(t.Context(), child.ID, child.Person.ID, newChildInput(env, "Ruby Nair", "Cedar"))
+	_, err := env.Squads.UpdateChild(t.Context(), parent.ID, child.Person.ID, newChildInput(env, "Ruby Nair", "Cedar"))
 
 	require.NoError(t, err)
-	assert.Equal(t, "Ruby Nair", expected.Name)
-	assert.Equal(t, []squad.Child{expected}, getAffiliation(t, env, child).Children)
+	stored := getAffiliation(t, env, parent).Children[0]
+	assert.Equal(t, "Ruby Nair", stored.Name)
+	assert.Equal(t, []uuid.UUID{env.FindSquad("Cedar").ID}, stored.SquadIDs)
 }
 
 func TestDeleteChild_DeletesTheirAvailability(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
-	child := env.CreateChild(env.CreateClubMember("Priya", "Ash"), "Ruby", "Ash")
+	parent := env.CreateClubMember("Priya", "Ash")
+	child := env.CreateChild(parent, "Ruby", "Ash")
 	env.SetAnswer(child, env.FindFixture("Ash", "Birch").ID, model.AnswerNo)
 
-	require.NoError(t, env.Squads.DeleteChild(t.Context(), child.ID, child.Person.ID))
+	require.NoError(t, env.Squads.DeleteChild(t.Context(), parent.ID, child.Person.ID))
 
 	assert.Zero(t, env.CountRows("availabilities"))
 }

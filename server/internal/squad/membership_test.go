@@ -104,10 +104,30 @@ func TestAddMember_KeepsConvenorRoleOnRepeat(t *testing.T) {
 func TestAddMember_ListsChoicesForAmbiguousSquad(t *testing.T) {
 	env := testkit.NewSeasonEnvironment(t)
 	user := env.CreateClubMember("Joan", "Ash")
-	_, err := env.Import("date,home,away\n1/4/28 9:00,Ash,Birch", fixtureadmin.ImportOptions{Season: 2028, GradeName: "Over 70s"})
+	_, err := env.ImportFixtures("date,home,away\n1/4/28 9:00,Ash,Birch", fixtureadmin.ImportOptions{Season: 2028, GradeName: "Over 70s"})
 	require.NoError(t, err)
 
 	_, err = env.RunAdmin("squads", "add-member", "Ash", user.Email)
 
 	assert.ErrorContains(t, err, `--grade "Over 70s" --season 2028, --grade "Over 60s" --season 2027`)
+}
+
+func TestRequestMembership_EmailsAdmin(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+
+	env.CreatePendingMember("Joan", "Ash")
+
+	assert.Equal(t, []string{"email admin: New membership request"}, env.DeliverNotifications())
+}
+
+func TestMembershipDecision_EmailsApplicant(t *testing.T) {
+	for decision, expected := range map[string]string{"approve": "email joan: Welcome to Ash", "reject": "email joan: Your membership of Ash"} {
+		t.Run(decision, func(t *testing.T) {
+			env := testkit.NewSeasonEnvironment(t)
+
+			env.MustRunAdmin("memberships", decision, env.CreatePendingMember("Joan", "Ash").Email)
+
+			assert.Contains(t, env.DeliverNotifications(), expected)
+		})
+	}
 }

@@ -16,14 +16,14 @@ func (e *Environment) SetAnswer(user User, fixtureID uuid.UUID, answer model.Ans
 	require.NoError(e.t, err)
 }
 
-// UpdateFirstFixture runs `fixtures update` on Ash v Birch.
-func (e *Environment) UpdateFirstFixture(flags ...string) {
+// UpdateAshBirchFixture runs `fixtures update` on Ash v Birch.
+func (e *Environment) UpdateAshBirchFixture(flags ...string) {
 	e.t.Helper()
 	e.MustRunAdmin(append([]string{"fixtures", "update", e.FindFixture("Ash", "Birch").ID.String()}, flags...)...)
 }
 
-// SetSelection picks or unpicks a member of Ash for Ash v Birch.
-func (e *Environment) SetSelection(convenor, member User, isSelected bool) {
+// SetAshSelection picks or unpicks a member of Ash for Ash v Birch.
+func (e *Environment) SetAshSelection(convenor, member User, isSelected bool) {
 	fixture := e.FindFixture("Ash", "Birch")
 	_, err := e.Availability.SetSelection(e.t.Context(), convenor.ID, availability.SelectionInput{
 		FixtureID: fixture.ID, SquadID: fixture.HomeSquadID, Person: member.Person, Selected: isSelected,
@@ -31,15 +31,15 @@ func (e *Environment) SetSelection(convenor, member User, isSelected bool) {
 	require.NoError(e.t, err)
 }
 
-// PostMessage posts text to the thread of Ash.
-func (e *Environment) PostMessage(author User, text string) thread.Message {
+// PostAshMessage posts text to the thread of Ash.
+func (e *Environment) PostAshMessage(author User, text string) thread.Message {
 	message, err := e.Threads.PostMessage(e.t.Context(), author.ID, thread.Draft{SquadID: e.FindSquad("Ash").ID, ClientID: uuid.NewString(), Text: text})
 	require.NoError(e.t, err)
 	return message
 }
 
-// MuteSquad mutes the thread of Ash for user.
-func (e *Environment) MuteSquad(user User) {
+// MuteAshThread mutes the thread of Ash for user.
+func (e *Environment) MuteAshThread(user User) {
 	settings := model.NotificationSettings{UserID: user.ID, RemindersEnabled: true, MutedSquadIDs: []uuid.UUID{e.FindSquad("Ash").ID}}
 	require.NoError(e.t, e.Notifications.SetSettings(e.t.Context(), settings))
 }

@@ -41,7 +41,7 @@ type User struct {
 // 3 April, then Cedar v Ash and Elm v Birch on 10 April. Each squad has a club of its own name.
 func NewSeasonEnvironment(t testing.TB) *Environment {
 	env := NewEnvironment(t)
-	env.MustImport(seasonCSV)
+	env.MustImportWithOverwrite(seasonCSV)
 	return env
 }
 
@@ -50,17 +50,17 @@ func NewImportOptions() fixtureadmin.ImportOptions {
 	return fixtureadmin.ImportOptions{Season: 2027, GradeName: "Over 60s"}
 }
 
-// Import imports the text of a fixture file.
-func (e *Environment) Import(csv string, options fixtureadmin.ImportOptions) (fixtureadmin.ImportReport, error) {
+// ImportFixtures imports the text of a fixture file.
+func (e *Environment) ImportFixtures(csv string, options fixtureadmin.ImportOptions) (fixtureadmin.ImportReport, error) {
 	return e.Admin.Fixtures.ImportFixtures(e.t.Context(), strings.NewReader(csv), options)
 }
 
-// MustImport imports into Over 60s with --overwrite, and fails the test on an error.
-func (e *Environment) MustImport(csv string) fixtureadmin.ImportReport {
+// MustImportWithOverwrite imports into Over 60s with --overwrite, and fails the test on an error.
+func (e *Environment) MustImportWithOverwrite(csv string) fixtureadmin.ImportReport {
 	e.t.Helper()
 	options := NewImportOptions()
 	options.Overwrite = true
-	report, err := e.Import(csv, options)
+	report, err := e.ImportFixtures(csv, options)
 	require.NoError(e.t, err)
 	return report
 }
@@ -139,7 +139,7 @@ func (e *Environment) CreateConvenor(name, squadName string) User {
 	return user
 }
 
-// CreateChild adds a child of parent to squadName. The result has the parent's session and the child's Person.
+// CreateChild adds a child of parent to squadName. The result is the parent acting for the child: only its Person differs.
 func (e *Environment) CreateChild(parent User, name, squadName string) User {
 	child, err := e.Squads.CreateChild(e.t.Context(), parent.ID,
 		squad.ChildInput{Name: name, BirthYear: 2014, SquadIDs: []uuid.UUID{e.FindSquad(squadName).ID}})
@@ -151,7 +151,7 @@ func (e *Environment) CreateChild(parent User, name, squadName string) User {
 // CreateReferee creates a user with no club who referees Ash v Birch.
 func (e *Environment) CreateReferee(name string) User {
 	user := e.CreateUser(name)
-	e.UpdateFirstFixture("--referee", user.Email)
+	e.UpdateAshBirchFixture("--referee", user.Email)
 	e.DiscardNotifications()
 	return user
 }

@@ -3,6 +3,7 @@ package testkit
 import (
 	"cmp"
 	"context"
+	"errors"
 	"io"
 	"log/slog"
 	"os"
@@ -105,4 +106,15 @@ func RequireErrorCode(t testing.TB, expectedCode string, err error) {
 	var refusal *apperror.Error
 	require.ErrorAs(t, err, &refusal)
 	require.Equal(t, expectedCode, refusal.Code, refusal.Message)
+}
+
+// GetErrorCode returns the code of a refusal, the text of any other error, and "" for nil.
+func GetErrorCode(err error) string {
+	if refusal, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+		return refusal.Code
+	}
+	if err != nil {
+		return err.Error()
+	}
+	return ""
 }

@@ -83,8 +83,8 @@ func (s *Server) SendRequest(request *http.Request) Response {
 	return Response{Status: response.StatusCode, Header: response.Header, Body: string(body)}
 }
 
-// Call builds and sends a request.
-func (s *Server) Call(token, method, path string, body any) Response {
+// CallRoute builds and sends a request.
+func (s *Server) CallRoute(token, method, path string, body any) Response {
 	return s.SendRequest(s.NewRequest(token, method, path, body))
 }
 

@@ -1,7 +1,9 @@
 package thread
 
 import (
+	"cmp"
 	"context"
+	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -11,41 +13,22 @@ import (
 	"walkingfootballsquad.org/server/internal/database"
 )
 
-const (
-	historyPageSize = 25
-	changesPageSize = 200
+var (
+	historyQuery = newPageQuery("position < ?", "position DESC", 25)
+	changesQuery = newPageQuery("sequence > ?", "sequence", 200)
 )
-
-// Page is a run of messages with the reader's cursors.
-type Page struct {
-	Cursors
-	Messages []Message
-	HasMore  bool
-}
-
-// Cursors locate a reader in a thread.
-type Cursors struct {
-	// Sequence is where the next request for changes starts.
-	Sequence     int64
-	ReadPosition int64
-}
 
 // ListMessages returns the messages before a position, or the latest ones, oldest first.
 func (s *Service) ListMessages(ctx context.Context, userID, squadID uuid.UUID, beforePosition *int64) (Page, error) {
-	db := s.DB.WithContext(ctx)
-	query := queryMessages(db).Order("position DESC")
-	if beforePosition != nil {
-		query = query.Where("position < ?", *beforePosition)
-	}
-	page, err := readPage(db, userID, squadID, query, historyPageSize)
+	position := *cmp.Or(beforePosition, new(int64(math.MaxInt64)))
+	page, err := readPage(s.DB.WithContext(ctx), historyQuery, userID, squadID, position)
 	slices.Reverse(page.Messages)
 	return page, err
 }
 
 // ListChanges returns the messages that were posted, removed or anonymised after a sequence.
 func (s *Service) ListChanges(ctx context.Context, userID, squadID uuid.UUID, afterSequence int64) (Page, error) {
-	db := s.DB.WithContext(ctx)
-	page, err := readPage(db, userID, squadID, queryMessages(db).Where("sequence > ?", afterSequence).Order("sequence"), changesPageSize)
+	page, err := readPage(s.DB.WithContext(ctx), changesQuery, userID, squadID, afterSequence)
 	if len(page.Messages) > 0 {
 		page.Sequence = page.Messages[len(page.Messages)-1].Sequence
 	}
@@ -71,15 +54,5 @@ func (s *Service) AdvanceReadMarker(ctx context.Context, userID, squadID uuid.UU
 }
 
 func getMessage(tx *gorm.DB, messageID uuid.UUID) (Message, error) {
-	return database.TakeRow[Message](queryMessages(tx).Where("id = ?", messageID), apperror.NewNotFound("no message has id %s", messageID))
-}
-
-func readPage(db *gorm.DB, userID, squadID uuid.UUID, query *gorm.DB, pageSize int) (Page, error) {
-	// The sequence is read before the messages, so a concurrent change is fetched twice and never missed.
-	cursors, err := getMemberCursors(db, userID, squadID)
-	if err != nil {
-		return Page{}, err
-	}
-	messages, err := database.FindRows[Message](query.Where("squad_id = ?", squadID).Limit(pageSize + 1))
-	return Page{Cursors: cursors, Messages: messages[:min(len(messages), pageSize)], HasMore: len(messages) > pageSize}, err
+	return database.TakeRow[Message](tx.Table("messages").Select(messageColumns).Where("id = ?", messageID), apperror.NewNotFound("no message has id %s", messageID))
 }

@@ -24,7 +24,7 @@ const (
 
 var errPostLimit = apperror.New(apperror.KindRateLimited, "rate_limited", "a user posts at most %d messages a minute", maxPostsPerMinute)
 
-// Draft is a message to post. ClientID makes a resend harmless.
+// Draft is a message to post. ClientID makes a resend idempotent.
 type Draft struct {
 	SquadID  uuid.UUID
 	ClientID string
@@ -79,11 +79,11 @@ func (s *Service) postMessage(tx *gorm.DB, userID uuid.UUID, draft Draft) (Messa
 	if err := database.WrapError("insert message", tx.Create(&message)); err != nil {
 		return Message{}, err
 	}
-	return announceMessage(tx, message)
+	return publishNewMessage(tx, message)
 }
 
-// announceMessage queues the push, publishes the event, and returns the message with its author's name.
-func announceMessage(tx *gorm.DB, message model.Message) (Message, error) {
+// publishNewMessage queues the push, publishes the event, and returns the message with its author's name.
+func publishNewMessage(tx *gorm.DB, message model.Message) (Message, error) {
 	members, err := listMembers(tx, message.SquadID)
 	if err != nil {
 		return Message{}, err

@@ -54,24 +54,17 @@ func (s *Service) ListMemberIDs(ctx context.Context, squadID uuid.UUID) ([]uuid.
 		"SELECT user_id FROM squad_members WHERE squad_id = ? AND user_id IS NOT NULL", squadID))
 }
 
+// requireMember refuses a user who is not in the squad, even if their child is.
 func requireMember(tx *gorm.DB, userID, squadID uuid.UUID) error {
-	_, err := getMemberCursors(tx, userID, squadID)
+	members, err := database.FindRows[uuid.UUID](tx.Raw("SELECT user_id FROM squad_members WHERE user_id = ? AND squad_id = ?", userID, squadID))
+	if err == nil && len(members) == 0 {
+		return buildNonMemberRefusal(tx, userID)
+	}
 	return err
 }
 
-// getMemberCursors refuses a user who is not in the squad, even if their child is.
-func getMemberCursors(tx *gorm.DB, userID, squadID uuid.UUID) (Cursors, error) {
-	rows, err := database.FindRows[Cursors](tx.Raw(`
-		SELECT last_sequence AS sequence, position AS read_position
-		FROM squad_members LEFT JOIN threads USING (squad_id) LEFT JOIN read_markers USING (squad_id, user_id)
-		WHERE user_id = ? AND squad_id = ?`, userID, squadID))
-	if err != nil {
-		return Cursors{}, err
-	}
-	if len(rows) == 0 {
-		return Cursors{}, squad.BuildRefusal(tx, userID, "only the adults in a squad have access to its thread")
-	}
-	return rows[0], nil
+func buildNonMemberRefusal(tx *gorm.DB, userID uuid.UUID) error {
+	return squad.BuildRefusal(tx, userID, "only the adults in a squad have access to its thread")
 }
 
 func listMembers(tx *gorm.DB, squadID uuid.UUID) ([]Member, error) {
@@ -85,10 +78,7 @@ func listMembers(tx *gorm.DB, squadID uuid.UUID) ([]Member, error) {
 		WHERE squad_id = ? ORDER BY users.name`, squadID))
 }
 
-func queryMessages(tx *gorm.DB) *gorm.DB {
-	return tx.Table("messages").
-		Select("messages.*, coalesce((SELECT name FROM users WHERE id = author_user_id), ?) AS author_name", squad.FormerMemberLabel)
-}
+const messageColumns = "messages.*, coalesce((SELECT name FROM users WHERE id = author_user_id), '" + squad.FormerMemberLabel + "') AS author_name"
 
 // advanceSequence reserves count sequence numbers and returns the last. Its row lock lasts until
 // tx ends, so sequences commit in order and with no gap.

@@ -95,6 +95,19 @@ func TestReadFile_ReportsIgnoredColumns(t *testing.T) {
 	assert.Equal(t, []string{"Notes"}, file.IgnoredColumns)
 }
 
+func TestReadFile_MapsHeaderSynonyms(t *testing.T) {
+	const row = "\n3/4/27,Ash,Birch,2,1,Ash Park,Masters,final"
+	expected := readFile(t, "date,home,away,home_score,away_score,venue,grade,status"+row)
+	require.Len(t, expected.Rows, 1)
+
+	for _, header := range []string{
+		"Game Date,Team A,Team B,Team A Score,Team B Score,Location,Division,Game Status",
+		"Date,Home Team,Away Team,FTHG,FTAG,Ground,Grade,Status",
+	} {
+		assert.Equal(t, expected, readFile(t, header+row), header)
+	}
+}
+
 func FuzzReadFile(f *testing.F) {
 	f.Add(cleanFile)
 	f.Add("Draw\nDate;Home;Away;Result\nSat 3rd April 2027 2:30 pm;'=Ash;Birch;2 - 1")

@@ -6,7 +6,7 @@ import (
 	"strings"
 )
 
-// RowError is a fault in one cell, or in a whole row when Column is empty.
+// RowError is a validation error in one cell, or in a whole row when Column is empty.
 type RowError struct {
 	Line   int
 	Column Column
@@ -21,7 +21,7 @@ func (e RowError) String() string {
 	return fmt.Sprintf("line %d, column %s, value %q: %s", e.Line, e.Column, e.Value, e.Reason)
 }
 
-// RowErrors is every fault of a file. Its message lists them by line.
+// RowErrors is every RowError of a file. Its message lists them by line.
 type RowErrors []RowError
 
 func (e RowErrors) Error() string {
