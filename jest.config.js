@@ -12,6 +12,9 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+// The test data is in Sydney, so a result that depends on the device's time zone fails.
+process.env.TZ = 'Europe/London';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'dev'],

@@ -54,3 +54,13 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* A phone detaches an inactive tab. A browser would paint it, and restyle both tabs on a switch. */
+[style*='z-index: -1'] {
+  content-visibility: hidden;
+}
+
+div[style*='z-index: -1'],
+div[style*='z-index: -1'] > * {
+  pointer-events: auto !important;
+}

@@ -2,6 +2,19 @@ import type { KeyValueStorage, SqlDatabase, SqlStatement } from '@data/services/
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 const STORAGE_KEY = 'dev:sqlite';
+const CHUNK_BYTES = 8192;
+
+function encodeBytes(bytes: Uint8Array): string {
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    text += Reflect.apply(
+      String.fromCharCode,
+      null,
+      bytes.subarray(offset, offset + CHUNK_BYTES),
+    ) as string;
+  }
+  return text;
+}
 
 /** Runs the app's SQL on sql.js, and saves the database file to `storage` after each commit. */
 export async function openFakeDatabase(storage: KeyValueStorage): Promise<SqlDatabase> {
@@ -27,10 +40,7 @@ export async function openFakeDatabase(storage: KeyValueStorage): Promise<SqlDat
         statements.forEach(({ sql, parameters }) => database.run(sql, parameters));
         database.run('COMMIT');
         const committedFile = database.export().slice();
-        await storage.setItem(
-          STORAGE_KEY,
-          Array.from(committedFile, byte => String.fromCharCode(byte)).join(''),
-        );
+        await storage.setItem(STORAGE_KEY, encodeBytes(committedFile));
         file = committedFile;
       } finally {
         database.close();

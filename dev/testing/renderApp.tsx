@@ -6,3 +6,7 @@ export async function renderApp(services: Services, tabName: string) {
   render(<App services={services} />);
   await userEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${tabName}`) }));
 }
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}

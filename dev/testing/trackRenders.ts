@@ -6,6 +6,7 @@ function isInside(node, component) {
 
 /** Returns a function that counts the elements inside and outside `component` that have since got new props. */
 export function trackRenders(component) {
+  expect(screen.UNSAFE_queryAllByType(component)).not.toHaveLength(0);
   const listNodes = () => screen.UNSAFE_root.findAll(node => node.props !== null);
   const propsByNode = new Map(listNodes().map(node => [node, node.props]));
   return () => {

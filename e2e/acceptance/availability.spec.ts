@@ -65,7 +65,7 @@ test('an offline answer survives a kill and is sent on reconnect', async ({ laun
   await player.getAnswer('No').click();
   await expect(player.getText('Waiting to send')).toBeVisible();
 
-  await player.launch('/my-games');
+  await player.launchApp('/my-games');
   await expect(player.getAnswer('No')).toBeChecked();
   await player.setOnline(true);
 

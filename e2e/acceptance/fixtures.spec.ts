@@ -53,7 +53,7 @@ test('the grade picker remembers its grade after a restart', async ({ launchDevi
   await guest.selectOption('Over 70s');
   await guest.waitForStoredText('Bayside Veterans');
 
-  await guest.launch();
+  await guest.launchApp();
 
   await expect(guest.getButton('Grade: Over 70s')).toBeVisible();
 });
@@ -65,7 +65,7 @@ test('a cold start renders cached fixtures before the network answers', async ({
   await guest.waitForStoredText('Bayside Oval');
   guest.holdRequests();
 
-  await guest.launch();
+  await guest.launchApp();
 
   await expect(guest.getButton(/^Bayside Strollers .+ Redgum Ramblers/)).toBeVisible();
 });
@@ -75,7 +75,7 @@ test('cached fixtures show their age when offline', async ({ launchDevice }) => 
   await guest.waitForStoredText('Bayside Oval');
   await guest.setOnline(false);
 
-  await guest.launch();
+  await guest.launchApp();
 
   await expect(guest.getText(/^Offline · Last updated/)).toBeVisible();
 });

@@ -15,7 +15,7 @@ async function startMatchOffline(launchDevice) {
 
 async function killAndReopen(referee) {
   await expect(referee.page.getByRole('dialog')).toHaveCount(0);
-  await referee.launch();
+  await referee.launchApp();
   await referee.openTab('Referee');
   await referee.getButton('Return to match').first().click();
 }

@@ -53,7 +53,7 @@ test('an offline post survives a kill and is sent on reconnect', async ({ launch
   await author.waitForStoredText(LAST_SEEDED_MESSAGE);
   await author.setOnline(false);
   await postMessage(author, 'Running late');
-  await author.launch();
+  await author.launchApp();
   await openThread(author);
   await expect(author.getText(LAST_SEEDED_MESSAGE)).toBeVisible();
   await expect(author.getText('Waiting to send')).toBeInViewport();

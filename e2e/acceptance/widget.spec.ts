@@ -9,7 +9,7 @@ test('Offline widget', async ({ launchDevice, server }) => {
   await device.waitForStoredText('dev:widgetSnapshot');
   await device.setOnline(false);
 
-  await device.launch();
+  await device.launchApp();
 
   await expect(device.getText(/^Offline/)).toBeVisible();
   expect(JSON.parse(JSON.parse(await device.readStorage())['dev:widgetSnapshot'])).toMatchObject({

@@ -1,3 +1,9 @@
+import {
+  createAccount,
+  enterEmailCode,
+  NEW_EMAIL,
+  requestMembership,
+} from '../support/accountActions';
 import { test } from '../support/fixtures';
 import { captureScreen, openLadder } from './capture';
 
@@ -89,4 +95,39 @@ test('sign-in and onboarding', async ({ launchDevice, server }) => {
   await captureScreen(guest, 'me-pending', guest.getButton('Withdraw request'));
   await guest.openTab('Squad');
   await captureScreen(guest, 'squad-pending', guest.getButton('Browse fixtures'));
+});
+
+test('each step before approval', async ({ launchDevice, server }) => {
+  const member = await launchDevice();
+  await createAccount(member);
+  await member.pressButton('Skip for now');
+  await captureScreen(member, 'me-no-club', member.getButton('Join a club'));
+  await member.openTab('My Games');
+  await captureScreen(member, 'gate-no-club', member.getText('Join your club'));
+  await member.pressButton('Join a club');
+  await member.pressButton('Ask to join');
+  await captureScreen(member, 'auth-join-club-error', member.getText('Choose your club.'));
+  await requestMembership(member);
+  await captureScreen(member, 'gate-unverified', member.getButton('Confirm email'));
+  await member.openTab('Fixtures');
+  await member.openTab('Round 9');
+  await member.pressButton(/^Eastlake United/);
+  await captureScreen(member, 'fixture-detail-pending', member.getButton('Share'));
+  await member.pressButton('Back');
+  await server.runAdmin('memberships', 'reject', NEW_EMAIL);
+  await member.openTab('My Games');
+  await captureScreen(member, 'gate-rejected', member.getButton('Apply again'));
+
+  await server.runSql('DELETE FROM sessions');
+  await captureScreen(member, 'auth-expired', member.getText(/^You've been signed out/));
+  await member.getField('Email').fill(NEW_EMAIL);
+  await member.pressButton('Email me a code instead');
+  await member.getField('Six-digit code').fill('12345');
+  await member.pressButton('Continue');
+  await captureScreen(member, 'auth-email-code-error', member.page.getByRole('alert'));
+  await enterEmailCode(member, server);
+  await member.getField('New password').fill('a new password');
+  await captureScreen(member, 'auth-password-reset', member.getButton('Save password'));
+  await member.pressButton('Save password');
+  await captureScreen(member, 'auth-password-saved', member.getText('Password saved'));
 });

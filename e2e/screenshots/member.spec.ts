@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
-import { openThread, postMessage } from '../support/threadActions';
-import { captureScreen, isTablet, openLadder } from './capture';
+import { insertHistory, postMessage } from '../support/threadActions';
+import { captureScreen, openLadder, showThread } from './capture';
 
 test('games and squad', async ({ launchDevice }) => {
   const convenor = await launchDevice('convenor');
@@ -35,9 +35,7 @@ test('thread', async ({ launchDevice, server }) => {
   await player.page.evaluate(() => (window.fakeServices.push.permission = 'denied'));
   await player.openTab('Squad');
   await captureScreen(player, 'squad-player', player.getText('Notifications off'));
-  if (!isTablet(player)) {
-    await openThread(player);
-  }
+  await showThread(player);
   await postMessage(player, "Thanks Colin. I'll be there.");
   await player.pressButton('Thread members');
   await captureScreen(
@@ -69,6 +67,13 @@ test('settings', async ({ launchDevice }) => {
     await captureScreen(parent, `settings-${name}`, parent.getButton('Back'));
     await parent.pressButton('Back');
   }
+  await parent.pressButton('Add a child');
+  await parent.getField("Child's name").fill('Sam Doyle');
+  await parent.pressButton('Save');
+  await captureScreen(parent, 'settings-child-errors', parent.getText('Choose a squad.'));
+  await parent.pressButton('Back');
+  await captureScreen(parent, 'settings-discard', parent.getButton('Keep editing'));
+  await parent.pressSheetButton('Discard changes');
   await parent.pressButton('Request data deletion');
   await captureScreen(parent, 'me-deletion-1', parent.getButton('Close'));
   await parent.pressSheetButton('Request deletion');
@@ -76,4 +81,45 @@ test('settings', async ({ launchDevice }) => {
   await parent.pressButton('Add games to my calendar');
   await parent.pressButton(/^Bayside Strollers/);
   await captureScreen(parent, 'settings-calendar', parent.getButton('Close'));
+});
+
+test('a long thread, as its convenor', async ({ launchDevice, server }) => {
+  await insertHistory(server, 40);
+  const convenor = await launchDevice('convenor');
+  await showThread(convenor);
+  await convenor.getText('History 40').click({ delay: 1000 });
+  await captureScreen(convenor, 'thread-delete', convenor.getButton('Delete message'));
+  await convenor.pressSheetButton('Delete message');
+  await convenor.getField('Message your squad').fill('Bring both shirts. '.repeat(55));
+  await captureScreen(convenor, 'thread-too-long', convenor.getText(/^Too long/));
+  await convenor.getField('Message your squad').clear();
+
+  const author = await launchDevice('player');
+  await showThread(author);
+  await convenor.getText('History 39').hover();
+  await convenor.page.mouse.wheel(0, -800);
+  await postMessage(author, 'Coffee afterwards?');
+  await captureScreen(convenor, 'thread-new-message', convenor.getButton('1 new message'));
+});
+
+test('a refused answer', async ({ launchDevice, server }) => {
+  const player = await launchDevice('player');
+  await player.openTab('My Games');
+  await player
+    .getButton(/Upcoming/)
+    .first()
+    .click();
+  await captureScreen(player, 'fixture-detail-member', player.getButton('Share'));
+  await player.pressButton('Back');
+  await player.setOnline(false);
+  await player.getAnswer('Yes').click();
+  await server.runAdmin(
+    'fixtures',
+    'update',
+    (await server.findFixture(9)).id,
+    '--status',
+    'postponed',
+  );
+  await player.setOnline(true);
+  await captureScreen(player, 'games-3-refused', player.getButton('OK'));
 });

@@ -1,6 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { test } from '../support/fixtures';
-import { openThread } from '../support/threadActions';
-import { captureScreen, isTablet } from './capture';
+import { captureScreen, showThread } from './capture';
+
+/** Holds the requests that match `pattern`, and returns the function that aborts them. */
+async function holdRequestsUntilFailure(device, pattern) {
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
+  await device.page.route(pattern, route => failure.then(() => route.abort()));
+  return failRequests;
+}
 
 test('empty states', async ({ launchDevice, server }) => {
   await server.runSql(
@@ -21,7 +30,7 @@ test('empty states', async ({ launchDevice, server }) => {
   await captureScreen(player, 'empty-games', player.getText('No upcoming games'));
   await player.openTab('Referee');
   await captureScreen(player, 'empty-referee', player.getText('No matches to referee'));
-  await (isTablet(player) ? player.openTab('Squad') : openThread(player));
+  await showThread(player);
   await captureScreen(player, 'empty-thread', player.getText('No messages yet'));
 });
 
@@ -32,10 +41,9 @@ for (const [name, role, tab] of [
 ]) {
   test(`loading and error states of ${tab}`, async ({ launchDevice }) => {
     const device = await launchDevice();
-    let failRequests;
-    const failure = new Promise(resolve => (failRequests = resolve));
-    await device.page.route(/\/(me\/games|squads\/|referee\/matches)/, route =>
-      failure.then(() => route.abort()),
+    const failRequests = await holdRequestsUntilFailure(
+      device,
+      /\/(me\/games|squads\/|referee\/matches)/,
     );
     await device.signIn(role);
     await device.openTab(tab);
@@ -44,3 +52,36 @@ for (const [name, role, tab] of [
     await captureScreen(device, `error-${name}`, device.getButton('Retry'));
   });
 }
+
+test('loading and error states of the thread', async ({ launchDevice }) => {
+  const player = await launchDevice();
+  const failRequests = await holdRequestsUntilFailure(player, /\/messages/);
+  await player.signIn('player');
+  await showThread(player);
+  await captureScreen(player, 'loading-thread', player.page.getByRole('progressbar'));
+  failRequests();
+  await captureScreen(player, 'error-thread', player.getButton('Retry'));
+});
+
+test('links that the user cannot open', async ({ launchDevice }) => {
+  const parent = await launchDevice('parent');
+  for (const [name, screenName, title] of [
+    ['error-thread-access', 'threads', "You're not in this thread"],
+    ['error-fixture', 'fixtures', "That's no longer available."],
+  ]) {
+    await parent.page.evaluate(
+      link => window.fakeServices.push.openLink(link),
+      `wfsquad://${screenName}/${randomUUID()}`,
+    );
+    await captureScreen(parent, name, parent.getText(title));
+  }
+});
+
+test('unreadable local storage', async ({ launchDevice }) => {
+  const guest = await launchDevice();
+  await guest.page.evaluate(() => localStorage.setItem('queue:posts:v1', '{'));
+  await guest.launchApp();
+  await captureScreen(guest, 'error-startup', guest.getText('Something went wrong'));
+  // React logs the error that ErrorBoundary catches.
+  guest.consoleErrors.length = 0;
+});

@@ -8,14 +8,14 @@ export class Device {
   readonly consoleErrors: string[] = [];
   private isApiReachable = true;
   private readonly sockets: WebSocketRoute[] = [];
-  private responseGate = Promise.resolve();
+  private requestBarrier = Promise.resolve();
 
   constructor(
     private readonly context: BrowserContext,
     private readonly apiUrl: string,
   ) {}
 
-  async install(textSize: string) {
+  async installApp(textSize: string) {
     await this.context.addInitScript(
       ([apiUrl, preferences]) => {
         localStorage.setItem('dev:apiUrl', apiUrl);
@@ -27,7 +27,7 @@ export class Device {
       ],
     );
     await this.context.route(`${this.apiUrl}/**`, async route => {
-      await this.responseGate;
+      await this.requestBarrier;
       await (this.isApiReachable ? route.continue() : route.abort());
     });
     await this.context.routeWebSocket('**/ws', socket => {
@@ -37,7 +37,7 @@ export class Device {
   }
 
   /** Starts the app. If it is running, this kills it first. */
-  async launch(route = '/') {
+  async launchApp(route = '/') {
     await this.page?.close();
     this.sockets.length = 0;
     this.page = await this.context.newPage();
@@ -71,7 +71,7 @@ export class Device {
   /** Holds every API request until the returned function is called. */
   holdRequests() {
     let releaseRequests: () => void;
-    this.responseGate = new Promise(resolve => (releaseRequests = resolve));
+    this.requestBarrier = new Promise(resolve => (releaseRequests = resolve));
     return releaseRequests;
   }
 

@@ -24,8 +24,8 @@ export const test = base.extend<Fixtures>({
     await use(async role => {
       const device = new Device(await browser.newContext(), server.url);
       devices.push(device);
-      await device.install(textSize);
-      await device.launch();
+      await device.installApp(textSize);
+      await device.launchApp();
       if (role) {
         await device.signIn(role);
       }

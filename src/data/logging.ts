@@ -1,8 +1,3 @@
 export function logFailure(operation: string, error: unknown): void {
   console.warn(`${operation} failed:`, error);
 }
-
-/** Lets `task` finish unawaited, for work whose failure the user cannot act on. */
-export function runInBackground(operation: string, task: Promise<unknown>): void {
-  task.catch((error: unknown) => logFailure(operation, error));
-}

@@ -1,9 +1,9 @@
 import type { Session } from '@apiTypes';
-import { hasUnsyncedEvents } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
 
 import { accountApi } from './api/accountApi';
 import { privateApi } from './api/privateApi';
-import { runInBackground } from './logging';
+import { runInBackground } from './backgroundTask';
 import type { Runtime } from './runtime';
 import { sessionCleared, sessionStarted } from './store/sessionSlice';
 import type { AppStore } from './store/store';

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
+import { runInBackground } from './backgroundTask';
 import { combineUnsubscribes } from './emitter';
-import { runInBackground } from './logging';
 import { watchAssignments } from './matchEventLog/assignmentSync';
 import { watchPushes } from './realtime/pushSync';
 import type { Runtime } from './runtime';

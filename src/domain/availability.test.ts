@@ -1,6 +1,6 @@
-import { buildFixture, buildGame, TEST_NOW_MS } from '@dev/testing/builders';
+import { buildFixture, TEST_NOW_MS } from '@dev/testing/builders';
 
-import { countGamesToAnswer, isAvailabilityOpen } from './availability';
+import { isAnswerDue, isAvailabilityOpen } from './availability';
 
 const kickOffMs = Date.parse(buildFixture().startsAt);
 
@@ -15,15 +15,12 @@ describe('isAvailabilityOpen', () => {
   });
 });
 
-describe('countGamesToAnswer', () => {
-  it('counts only open, unanswered games of the next 14 days', () => {
-    const games = [
-      buildGame({ fixture: buildFixture({ startsAt: '2027-04-15T20:00:00+10:00' }) }),
-      buildGame({ fixture: buildFixture({ startsAt: '2027-04-16T09:00:00+10:00' }) }),
-      buildGame({ fixture: buildFixture({ status: 'postponed' }) }),
-      buildGame({ answer: 'maybe' }),
-    ];
-
-    expect(countGamesToAnswer(games, TEST_NOW_MS)).toBe(1);
+describe('isAnswerDue', () => {
+  it.each([
+    ['14 days away', { startsAt: '2027-04-15T20:00:00+10:00' }, true],
+    ['15 days away', { startsAt: '2027-04-16T09:00:00+10:00' }, false],
+    ['postponed', { status: 'postponed' }, false],
+  ])('for a fixture that is %s', (_description, overrides, expected) => {
+    expect(isAnswerDue(buildFixture(overrides), TEST_NOW_MS)).toBe(expected);
   });
 });

@@ -1,4 +1,4 @@
-import type { Answer, Fixture, Game, SquadMember } from '@apiTypes';
+import type { Answer, Fixture, SquadMember } from '@apiTypes';
 
 import { countDaysUntil } from './time';
 
@@ -6,9 +6,9 @@ export const ANSWERS: readonly Answer[] = ['yes', 'no', 'maybe'];
 
 export type Reply = Answer | 'noReply';
 
-export type FixtureOutline = Pick<Fixture, 'id' | 'startsAt' | 'status'>;
+export type FixtureSummary = Pick<Fixture, 'id' | 'startsAt' | 'status'>;
 
-export function isAvailabilityOpen(fixture: FixtureOutline, nowMs: number): boolean {
+export function isAvailabilityOpen(fixture: FixtureSummary, nowMs: number): boolean {
   return fixture.status === 'scheduled' && nowMs < Date.parse(fixture.startsAt);
 }
 
@@ -26,11 +26,9 @@ export function countReplies(members: SquadMember[]): Record<Reply, number> {
 
 const TO_ANSWER_DAY_COUNT = 14;
 
-export function countGamesToAnswer(games: Game[], nowMs: number): number {
-  return games.filter(
-    ({ answer, fixture }) =>
-      !answer &&
-      isAvailabilityOpen(fixture, nowMs) &&
-      countDaysUntil(fixture.startsAt, nowMs) <= TO_ANSWER_DAY_COUNT,
-  ).length;
+export function isAnswerDue(fixture: FixtureSummary, nowMs: number): boolean {
+  return (
+    isAvailabilityOpen(fixture, nowMs) &&
+    countDaysUntil(fixture.startsAt, nowMs) <= TO_ANSWER_DAY_COUNT
+  );
 }

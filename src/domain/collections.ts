@@ -25,3 +25,12 @@ export function groupItems<Key, Item>(
 export function toggleItem<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
 }
+
+/** Returns a record with the keys of `record` and the values of `computeValue`. */
+export function mapRecord<Key extends string, Value>(
+  record: Record<Key, unknown>,
+  computeValue: (key: Key) => Value,
+): Record<Key, Value> {
+  const keys = Object.keys(record) as Key[];
+  return Object.fromEntries(keys.map(key => [key, computeValue(key)])) as Record<Key, Value>;
+}

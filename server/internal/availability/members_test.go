@@ -62,7 +62,7 @@ func TestGetSquadAvailability_EqualsUncachedResultAfterEachKindOfChange(t *testi
 			applyChange(env, parent)
 
 			expected := readMembers(app.NewHandlers(env.DB, env.Dependencies).Availability)
-			require.NotEqual(t, before, expected)
+			require.NotEqual(t, expected, before)
 			assert.Equal(t, expected, readMembers(env.Availability))
 		})
 	}

@@ -1,11 +1,11 @@
 import type { Fixture } from '@apiTypes';
 import { isUpcoming } from '@domain/fixtures';
-import { hasUnsyncedEvents } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
 import { DAY_MS } from '@domain/time';
 
 import { ignoreApiError } from '../api/apiError';
 import { refereeApi } from '../api/refereeApi';
-import { runInBackground } from '../logging';
+import { runInBackground } from '../backgroundTask';
 import type { Runtime } from '../runtime';
 import type { Unsubscribe } from '../services/services';
 import { selectSignedInUserId } from '../store/sessionSlice';

@@ -1,5 +1,6 @@
 import type { MatchDownload } from '@apiTypes';
-import { hasUnsyncedEvents, type LocalMatch } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
+import type { LocalMatch } from '@domain/match/matchState';
 import { getDatePart } from '@domain/time';
 
 import { isRefusal } from '../api/apiError';

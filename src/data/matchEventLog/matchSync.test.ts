@@ -9,7 +9,7 @@ import {
 } from '@dev/testing/builders';
 import { buildRefusal, stubRead, stubRoute } from '@dev/testing/fakeApi';
 import { createSignedInRuntime, relaunchRuntime, startRuntime } from '@dev/testing/testRuntime';
-import { hasUnsyncedEvents } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
 import { waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
@@ -99,14 +99,17 @@ it("does not upload another referee's events", async () => {
   expect(await uploadNextBatch(runtime)).toBe(false);
 });
 
-it('unlocks a refused match when the cause is reversed', async () => {
+it('uploads a refused match when the cause is reversed', async () => {
   const runtime = await createRuntimeWithStartedMatches('a');
   stubRoute('post', '/referee/events', () => buildRefusal(409, 'fixture_closed'));
   await uploadNextBatch(runtime);
+  expect(describeMatches(runtime)).toEqual({ a: 'fixture_closed' });
+  stubRoute('post', '/referee/events', () => HttpResponse.json(buildFixture()));
 
   await syncAssignments(runtime, []);
+  await uploadNextBatch(runtime);
 
-  expect(describeMatches(runtime)).toEqual({ a: 'unsynced' });
+  expect(describeMatches(runtime)).toEqual({ a: 'synced' });
 });
 
 it('keeps the local log when a download has diverged from it', async () => {
@@ -162,7 +165,7 @@ it('keeps a downloaded match read-only when a refresh finds it reassigned', asyn
 it('uploads from the background task, with no UI', async () => {
   const runtime = await createRuntimeWithStartedMatches('a', 'b');
 
-  await runBackgroundSync(runtime.services);
+  await runBackgroundSync({ ...runtime.services });
 
-  expect(describeMatches(runtime)).toEqual({ a: 'synced', b: 'synced' });
+  expect(describeMatches(await relaunchRuntime(runtime))).toEqual({ a: 'synced', b: 'synced' });
 });

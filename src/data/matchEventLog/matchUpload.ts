@@ -1,5 +1,6 @@
 import type { MatchEvent } from '@apiTypes';
-import { hasUnsyncedEvents, type LoggedEvent } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
+import type { LoggedEvent } from '@domain/match/matchState';
 
 import { isRefusal } from '../api/apiError';
 import { refereeApi } from '../api/refereeApi';

@@ -12,6 +12,7 @@ jest.mock('react-native-background-fetch', () => ({
 }));
 
 const TASK_ID = 'task-1';
+const STATUS_AVAILABLE = 2;
 
 async function runHeadlessTask({ timeout }: { timeout: boolean }): Promise<void> {
   const task = jest.mocked(BackgroundFetch.registerHeadlessTask).mock.lastCall?.[0];
@@ -20,6 +21,7 @@ async function runHeadlessTask({ timeout }: { timeout: boolean }): Promise<void>
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.mocked(BackgroundFetch.configure).mockResolvedValue(STATUS_AVAILABLE);
   jest.replaceProperty(Platform, 'OS', 'ios');
   AppState.currentState = 'background';
   jest.mocked(AppState.addEventListener).mockReturnValue({ remove: jest.fn() });

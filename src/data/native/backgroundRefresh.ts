@@ -1,7 +1,8 @@
 import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
-import { logFailure, runInBackground } from '../logging';
+import { runInBackground } from '../backgroundTask';
+import { logFailure } from '../logging';
 
 const MINIMUM_INTERVAL_MINUTES = 60;
 

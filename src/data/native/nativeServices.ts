@@ -11,8 +11,8 @@ import { keychainTokenStore } from './keychainTokenStore';
 import { createNetworkMonitor } from './networkMonitor';
 import { createPushService } from './pushService';
 import { sharing } from './sharing';
+import NativeWidgetSnapshot from './specs/NativeWidgetSnapshot';
 import { openSqliteDatabase } from './sqliteDatabase';
-import { widgetWriter } from './widgetWriter';
 
 export function createNativeServices(): Services {
   const storage = createAsyncStorage('wfsquad');
@@ -25,7 +25,7 @@ export function createNativeServices(): Services {
     sharing,
     alarms: createAlarmService(),
     push: createPushService(storage),
-    widget: widgetWriter,
+    widget: NativeWidgetSnapshot,
     openDatabase: openSqliteDatabase,
     openSocket: openPlatformSocket,
     setKeepAwake,

@@ -1,7 +1,7 @@
 import notifee, { type Event, EventType, type Notification } from 'react-native-notify-kit';
 import { v4 as createUuid } from 'uuid';
 
-import { runInBackground } from '../logging';
+import { runInBackground } from '../backgroundTask';
 import type { PushService } from '../services/services';
 
 /** Returns the `data` of a notification whose tap opens `link`. */

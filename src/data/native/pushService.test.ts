@@ -1,3 +1,4 @@
+import { createMemoryStorage } from '@dev/fakes/memoryStorage';
 import { Platform } from 'react-native';
 import notifee, { EventType, type Notification } from 'react-native-notify-kit';
 import {
@@ -6,7 +7,7 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 
-import type { KeyValueStorage, PushNotification } from '../services/services';
+import type { PushNotification } from '../services/services';
 import { createPushService } from './pushService';
 
 jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
@@ -18,15 +19,6 @@ const MESSAGE: PushNotification = {
   body: 'Kick-off is at 9',
   link: 'wfsquad://my-games',
 };
-
-function createMemoryStorage(): KeyValueStorage {
-  const items = new Map<string, string>();
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
-  };
-}
 
 function setPlatform(os: 'android' | 'ios', version: number): void {
   Object.defineProperties(Platform, { OS: { value: os }, Version: { value: version } });

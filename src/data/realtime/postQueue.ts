@@ -15,7 +15,7 @@ const NOT_ACKNOWLEDGED: ErrorBody = {
 /** Resolves to the error of a post, or to null once the server acknowledges it. */
 function sendPost(socket: SocketClient, post: QueuedPost): Promise<ErrorBody | null> {
   return new Promise(resolve => {
-    const settle = (error: ErrorBody | null): void => {
+    const settlePromise = (error: ErrorBody | null): void => {
       clearTimeout(timer);
       unsubscribe();
       resolve(error);
@@ -24,16 +24,16 @@ function sendPost(socket: SocketClient, post: QueuedPost): Promise<ErrorBody | n
     const timer = setTimeout(() => socket.reconnect(), REQUEST_TIMEOUT_MS);
     const unsubscribe = socket.subscribe(event => {
       if (event.type === 'close') {
-        settle(NOT_ACKNOWLEDGED);
+        settlePromise(NOT_ACKNOWLEDGED);
       } else if (
         (event.type === 'message:ack' || event.type === 'error') &&
         event.payload.clientId === post.clientId
       ) {
-        settle(event.type === 'error' ? event.payload : null);
+        settlePromise(event.type === 'error' ? event.payload : null);
       }
     });
     if (!socket.sendFrame('message:send', post)) {
-      settle(NOT_ACKNOWLEDGED);
+      settlePromise(NOT_ACKNOWLEDGED);
     }
   });
 }

@@ -1,7 +1,7 @@
 import { notificationApi } from '../api/notificationApi';
 import { sendMutation } from '../api/sendMutation';
+import { runInBackground } from '../backgroundTask';
 import { combineUnsubscribes } from '../emitter';
-import { runInBackground } from '../logging';
 import type { Runtime } from '../runtime';
 import type { Unsubscribe } from '../services/services';
 import { serverDataChanged } from '../store/connectionSlice';

@@ -37,3 +37,12 @@ it('does not reconnect after sign-out', async () => {
 
   expect(server.connectionCount).toBe(1);
 });
+
+it('connects over wss when the API uses https', () => {
+  const services = { ...createTestServices(), apiUrl: 'https://example.org' };
+  const openSocket = jest.spyOn(services, 'openSocket');
+
+  new SocketClient(services).setToken('token');
+
+  expect(openSocket.mock.lastCall[0]).toBe('wss://example.org/ws');
+});

@@ -34,7 +34,7 @@ export class SocketClient {
     this.reconnect();
   }
 
-  /** Replaces the socket now. After a change of network, the old one can look open and be dead. */
+  /** Replaces the socket now. After a change of network, the previous socket can be half-open. */
   reconnect(): void {
     this.closeSocket();
     if (this.token === null) {

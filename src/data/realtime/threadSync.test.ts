@@ -51,7 +51,7 @@ it('resends a post with the same clientId after a lost ack', async () => {
   );
 });
 
-it('learns of a removal on reconnect', async () => {
+it('fetches a removal on reconnect', async () => {
   const runtime = await startWithThread([buildMessage(1), buildMessage(2)]);
   stubRead(
     '/squads/:id/message-changes',

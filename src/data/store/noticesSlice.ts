@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { sessionCleared } from './sessionSlice';
 
-/** An action that failed after the user moved on. It shows as a banner until dismissed. */
+/** An action that failed asynchronously. It shows as a banner until dismissed. */
 export interface Notice {
   kind: 'answer' | 'selection' | 'settings' | 'sharing';
   errorCode: string;

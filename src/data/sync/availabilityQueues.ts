@@ -7,7 +7,7 @@ import type {
   SelectionRequest,
   SquadMember,
 } from '@apiTypes';
-import { type FixtureOutline, getAvailabilityKey } from '@domain/availability';
+import { type FixtureSummary, getAvailabilityKey } from '@domain/availability';
 
 import { availabilityApi } from '../api/availabilityApi';
 import { sendMutation } from '../api/sendMutation';
@@ -46,7 +46,7 @@ export function createAnswerQueue({
 
 export function queueAnswer(
   { queues, services, store }: Runtime,
-  fixture: FixtureOutline,
+  fixture: FixtureSummary,
   person: Person,
   answer: Answer,
 ): void {
@@ -81,7 +81,7 @@ export function createSelectionQueue({
 
 export function queueSelection(
   { queues, store }: Runtime,
-  fixture: FixtureOutline,
+  fixture: FixtureSummary,
   person: Person,
   selection: Pick<QueuedSelection, 'squadId' | 'selected'>,
 ): void {
@@ -91,7 +91,7 @@ export function queueSelection(
 }
 
 function toWriteTarget(
-  fixture: FixtureOutline,
+  fixture: FixtureSummary,
   person: Person,
 ): Omit<QueuedAnswer, 'answer' | 'answeredAt'> {
   return {
@@ -105,7 +105,7 @@ function toWriteTarget(
 function reportStorageFailure(
   store: AppStore,
   kind: Notice['kind'],
-  fixture: FixtureOutline,
+  fixture: FixtureSummary,
 ): void {
   store.dispatch(
     noticeAdded({ kind, errorCode: 'storage_failed', fixtureStartsAt: fixture.startsAt }),

@@ -4,7 +4,7 @@ import { buildWidgetSnapshot } from '@domain/widgetSnapshot';
 import { availabilityApi } from '../api/availabilityApi';
 import { privateApi } from '../api/privateApi';
 import { refereeApi } from '../api/refereeApi';
-import { runInBackground } from '../logging';
+import { runInBackground } from '../backgroundTask';
 import { Mutex } from '../mutex';
 import { loadRuntime, type Runtime } from '../runtime';
 import type { Services, Unsubscribe } from '../services/services';

@@ -72,11 +72,3 @@ export function getMatchStatus({ phase }: MatchState): FixtureStatus {
   }
   return phase === 'ended' ? 'final' : 'live';
 }
-
-export function isInProgress(match: LocalMatch): boolean {
-  return match.refusalCode === null && getMatchStatus(computeMatchState(match.events)) === 'live';
-}
-
-export function hasUnsyncedEvents(match: LocalMatch): boolean {
-  return match.events.some(event => !event.isSynced);
-}

@@ -19,19 +19,19 @@ export function AppNavigation(): ReactNode {
   const { push } = useRuntime().services;
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<StackParamList>();
-  const [routeName, setRouteName] = useState<string>();
+  const [isReady, setIsReady] = useState(false);
+  const [isMatchOpen, setIsMatchOpen] = useState(false);
   const hasExpired = useAppSelector(state => state.session.hasExpired);
 
   useEffect(() => {
     // A 401 never interrupts an open match: Sign in opens when the referee leaves it.
-    if (hasExpired && routeName !== undefined && routeName !== 'Match') {
+    if (hasExpired && isReady && !isMatchOpen) {
       dispatch(expiryHandled());
       navigation.dispatch(StackActions.popTo('Tabs'));
       navigation.navigate('SignIn', { hasExpired });
     }
-  }, [dispatch, hasExpired, navigation, routeName]);
+  }, [dispatch, hasExpired, isMatchOpen, isReady, navigation]);
 
-  const isReady = routeName !== undefined;
   useEffect(() => {
     if (isReady) {
       return push.onOpen(link => {
@@ -47,14 +47,13 @@ export function AppNavigation(): ReactNode {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };
   }, [colors, isDark]);
-  const updateRouteName = (): void => setRouteName(navigation.getCurrentRoute()?.name);
   return (
     <NavigationContainer
       ref={navigation}
       theme={theme}
       linking={linking}
-      onReady={updateRouteName}
-      onStateChange={updateRouteName}
+      onReady={() => setIsReady(true)}
+      onStateChange={() => setIsMatchOpen(navigation.getCurrentRoute()?.name === 'Match')}
     >
       <RootStack />
     </NavigationContainer>

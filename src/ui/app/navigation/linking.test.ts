@@ -6,3 +6,9 @@ it.each(['wfsquad://fixtures/..%2Fme', 'wfsquad://squad?squadId=1', 'https://exa
     expect(getLinkAction(link)).toBeUndefined();
   },
 );
+
+it('opens My Games from the link of the widget', () => {
+  expect(getLinkAction('wfsquad://my-games')).toMatchObject({
+    payload: { name: 'Tabs', params: { screen: 'MyGames' } },
+  });
+});

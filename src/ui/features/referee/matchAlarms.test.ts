@@ -25,3 +25,17 @@ it("schedules an alarm for a player's return", () => {
     delayMs: 100_000,
   });
 });
+
+it("ends the first half at the grade's half length", () => {
+  const match = { ...buildMatch([0, 'start']), halfLengthMinutes: 15 };
+
+  expect(listMatchAlarms(match, buildDeviceTime(0))).toMatchObject([{ delayMs: 15 * 60_000 }]);
+});
+
+it('ends the second half one half length after it starts', () => {
+  const match = buildMatch([0, 'start'], [1300, 'halftime'], [1600, 'resume']);
+
+  expect(listMatchAlarms(match, buildDeviceTime(1600))).toMatchObject([
+    { title: 'Second half: time is up', delayMs: 20 * 60_000 },
+  ]);
+});

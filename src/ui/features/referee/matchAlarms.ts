@@ -1,11 +1,12 @@
 import type { Alarm } from '@data/services/services';
+import { toLoggedFixture } from '@domain/match/localMatch';
 import { type DeviceTime, getHalfEndMs, readMatchClock } from '@domain/match/matchClock';
 import { computeMatchState, type LocalMatch } from '@domain/match/matchState';
 import { listDismissals } from '@domain/match/sanctions';
 import { describeMatchup } from '@ui/features/fixtures/fixtureText';
 import { t } from 'i18next';
 
-import { describePlayer, hideChildName, toLoggedFixture } from './matchText';
+import { describePlayer, hideChildName } from './matchText';
 
 /** Returns the future alarms of a running match: the end of the half, and each return from a blue card. */
 export function listMatchAlarms(match: LocalMatch, now: DeviceTime): Alarm[] {

@@ -1,10 +1,9 @@
-import type { Fixture, RosterPlayer, Team } from '@apiTypes';
 import { formatScore, getSquad } from '@domain/fixtures';
+import { toLoggedFixture } from '@domain/match/localMatch';
 import type { MatchAction } from '@domain/match/matchActions';
 import { formatClock, formatMinute } from '@domain/match/matchClock';
 import {
   computeMatchState,
-  getMatchStatus,
   type LocalMatch,
   type LoggedEvent,
   type MatchDetails,
@@ -13,25 +12,6 @@ import {
 import { SECOND_MS } from '@domain/time';
 import { describeFixture } from '@ui/features/fixtures/fixtureText';
 import { t } from 'i18next';
-
-/** Returns the fixture with the status and score of the local log. */
-export function toLoggedFixture({ fixture, events }: LocalMatch): Fixture {
-  const state = computeMatchState(events);
-  if (events.length === 0) {
-    return fixture;
-  }
-  const score = state.phase === 'notStarted' ? undefined : state.score;
-  return {
-    ...fixture,
-    status: getMatchStatus(state),
-    homeScore: score?.home ?? null,
-    awayScore: score?.away ?? null,
-  };
-}
-
-export function getRoster(match: MatchDetails, team: Team): RosterPlayer[] {
-  return team === 'home' ? match.homeRoster : match.awayRoster;
-}
 
 export function describePlayer(match: MatchDetails, { player, playerLabel }: MatchAction): string {
   const listed = [...match.homeRoster, ...match.awayRoster].find(

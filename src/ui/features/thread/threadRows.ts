@@ -36,13 +36,8 @@ function isSameGroup(earlier: Message | undefined, later: Message | undefined): 
   );
 }
 
-/** Returns the messages, then the user's queued posts that are not among them yet. */
-export function buildThreadRows(
-  messages: Message[],
-  queuedPosts: QueuedPost[],
-  userId: string | null,
-): ThreadRow[] {
-  const rows = messages.map((message, index): ThreadRow => {
+export function buildMessageRows(messages: Message[], userId: string | null): ThreadRow[] {
+  return messages.map((message, index): ThreadRow => {
     const previous = messages[index - 1];
     return {
       kind: 'message',
@@ -54,9 +49,4 @@ export function buildThreadRows(
       endsGroup: !isSameGroup(message, messages[index + 1]),
     };
   });
-  const unacknowledged = queuedPosts.filter(post => !rows.some(row => row.key === post.clientId));
-  return [
-    ...rows,
-    ...unacknowledged.map((post): ThreadRow => ({ kind: 'queued', key: post.clientId, post })),
-  ];
 }

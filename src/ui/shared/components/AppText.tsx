@@ -1,9 +1,10 @@
+import { mapRecord } from '@domain/collections';
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/theme';
-import { getTextStyle, type TextVariant } from '../theme/tokens';
+import { createStylesHook } from '../theme/theme';
+import { getTextStyle, type TextVariant, TYPE_STYLES } from '../theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,18 +19,28 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors, textScale } = useTheme();
+  const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'text';
   return (
     <Text
       // textScale already includes the system font scale.
       allowFontScaling={false}
       style={[
-        getTextStyle(variant, textScale),
-        { color: colors[color ?? defaultColor], textAlign: align, flexShrink: 1 },
+        variantStyles[variant],
+        colorStyles[color ?? defaultColor],
+        align && { textAlign: align },
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const useVariantStyles = createStylesHook(({ textScale }) =>
+  mapRecord(TYPE_STYLES, variant => ({ ...getTextStyle(variant, textScale), flexShrink: 1 })),
+);
+
+const useColorStyles = createStylesHook(({ colors }) =>
+  mapRecord(colors, name => ({ color: colors[name] })),
+);

@@ -20,10 +20,9 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ hasHero, hasSideBar, children }: ScreenProps): ReactNode {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <Column fill style={{ backgroundColor: colors.background }}>
-      {isFocused && <StatusBar barStyle={isDark || hasHero ? 'light-content' : 'dark-content'} />}
+      <FocusedStatusBar isOnDarkBackground={isDark || hasHero} />
       <View
         style={{
           height: insets.top,
@@ -37,6 +36,12 @@ export function Screen({ hasHero, hasSideBar, children }: ScreenProps): ReactNod
         {children}
       </Column>
     </Column>
+  );
+}
+
+function FocusedStatusBar({ isOnDarkBackground }: { isOnDarkBackground?: boolean }): ReactNode {
+  return (
+    useIsFocused() && <StatusBar barStyle={isOnDarkBackground ? 'light-content' : 'dark-content'} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { runInBackground } from '@data/logging';
+import { runInBackground } from '@data/backgroundTask';
 import { useEffect, useState } from 'react';
 
 import { useIsVisible } from './useIsVisible';

@@ -1,4 +1,4 @@
-import { runInBackground } from '@data/logging';
+import { runInBackground } from '@data/backgroundTask';
 import type { PushPermission } from '@data/services/services';
 import { useCallback } from 'react';
 

@@ -7,12 +7,14 @@ interface SharingActions {
   shareText: (text: string) => void;
 }
 
-/** Opens another app, and shows a notice when the device has none for the content. */
-export function useSharing(): SharingActions {
+/** Opens another app. When the device has none for the content, it calls `onFailure`, or else shows a notice. */
+export function useSharing(onFailure?: () => void): SharingActions {
   const { services, store } = useRuntime();
-  const reportFailure = (): void => {
+  const addNotice = (): void => {
     store.dispatch(noticeAdded({ kind: 'sharing', errorCode: 'no_app' }));
   };
+  const reportFailure = onFailure ?? addNotice;
+
   return {
     openUrl: url => void services.sharing.openUrl(url).catch(reportFailure),
     shareText: text => void services.sharing.shareText(text).catch(reportFailure),

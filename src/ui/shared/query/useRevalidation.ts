@@ -1,4 +1,4 @@
-import { runInBackground } from '@data/logging';
+import { runInBackground } from '@data/backgroundTask';
 import { selectRevision } from '@data/store/connectionSlice';
 import { watchState } from '@data/store/store';
 import { useNavigation } from '@react-navigation/native';
@@ -11,7 +11,7 @@ import { type QueryState, refetchQueries } from './queryState';
 /** Refetches `queries` whenever the server's data may have changed. */
 export function useRefetchOnChange(getQueries: () => QueryState[]): void {
   const { store } = useRuntime();
-  const refetch = useEffectEvent(async (isMounted: () => boolean) => {
+  const refetchAfterChange = useEffectEvent(async (isMounted: () => boolean) => {
     // A request in progress can predate the change, and refetching it only waits for it.
     await refetchQueries(getQueries().filter(query => query.isFetching));
     if (isMounted()) {
@@ -23,7 +23,7 @@ export function useRefetchOnChange(getQueries: () => QueryState[]): void {
     const unsubscribe = watchState(store, selectRevision, () =>
       runInBackground(
         'refetch',
-        refetch(() => isMounted),
+        refetchAfterChange(() => isMounted),
       ),
     );
     return () => {

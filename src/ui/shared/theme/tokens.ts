@@ -25,7 +25,7 @@ interface TypeStyle extends TextStyle {
 
 const figure: TextStyle = { fontFamily: FONTS.figureBold, fontVariant: ['tabular-nums'] };
 
-const TYPE_STYLES = {
+export const TYPE_STYLES = {
   title: {
     fontFamily: FONTS.extraBold,
     fontSize: 30,

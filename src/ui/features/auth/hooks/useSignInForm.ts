@@ -9,7 +9,7 @@ import {
 } from '@ui/shared/forms/fieldRules';
 import { type Action, useAction } from '@ui/shared/hooks/useAction';
 import { useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { useCompleteSignIn } from './useOnboarding';
@@ -21,6 +21,8 @@ const SCHEMAS = {
   signIn: z.object({ name: z.string(), email: emailRule, password: currentPasswordRule }),
   createAccount: z.object({ name: nameRule, email: emailRule, password: newPasswordRule }),
 };
+
+const FIELD_NAMES = ['name', 'email', 'password'] as const;
 
 interface SignInForm {
   mode: SignInMode;
@@ -40,14 +42,23 @@ export function useSignInForm(): SignInForm {
   const form = useForm<SignUpRequest>({
     resolver: zodResolver(SCHEMAS[mode]),
     defaultValues: { name: '', email: '', password: '' },
+    // The default focuses fields in the order that they mounted, and the name mounts last.
+    shouldFocusError: false,
   });
+
+  const focusFirstError = (errors: FieldErrors<SignUpRequest>): void => {
+    const invalidName = FIELD_NAMES.find(name => errors[name]);
+    if (invalidName) {
+      form.setFocus(invalidName);
+    }
+  };
 
   const submission = useAction<[]>(
     form.handleSubmit(async ({ name, email, password }) => {
       const isSignUp = mode === 'createAccount';
       const request = isSignUp ? signUp({ name, email, password }) : logIn({ email, password });
       await completeSignIn(await request.unwrap(), { isSignUp });
-    }),
+    }, focusFirstError),
   );
   const codeRequest = useAction(async () => {
     submission.clearError();

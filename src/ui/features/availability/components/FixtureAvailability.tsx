@@ -1,4 +1,4 @@
-import type { Fixture } from '@apiTypes';
+import type { Fixture, Game } from '@apiTypes';
 import { selectIsSignedIn } from '@data/store/sessionSlice';
 import { isAvailabilityOpen } from '@domain/availability';
 import { useAppNavigation } from '@ui/app/navigation/routes';
@@ -12,14 +12,14 @@ import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MyGame } from '../hooks/useMyGames';
+import { useQueuedAvailability } from '../hooks/useQueuedAvailability';
 import { AnswerButtons } from './AnswerButtons';
 import { GameAnswer } from './GameAnswer';
 import { GameBadges } from './GameBadges';
 
 interface FixtureAvailabilityProps {
   fixture: Fixture;
-  games: MyGame[];
+  games: Game[];
 }
 
 /** The answer buttons of Fixture Detail: one row for each of the user's people in either squad. */
@@ -55,14 +55,21 @@ export function FixtureAvailability({ fixture, games }: FixtureAvailabilityProps
   }
   return games
     .filter(game => game.fixture.id === fixture.id)
-    .map(game => (
-      <Card key={game.person.id}>
-        {(game.selected || user?.roles.includes('parent')) && (
-          <Row wrap>
-            <GameBadges game={game} />
-          </Row>
-        )}
-        <GameAnswer game={{ ...game, fixture }} hasQuestion />
-      </Card>
-    ));
+    .map(game => <PersonAnswerCard key={game.person.id} storedGame={{ ...game, fixture }} />);
+}
+
+function PersonAnswerCard({ storedGame }: { storedGame: Game }): ReactNode {
+  const game = useQueuedAvailability(storedGame, storedGame.fixture.id);
+  const isParent = useUser()?.roles.includes('parent');
+
+  return (
+    <Card>
+      {(game.selected || isParent) && (
+        <Row wrap>
+          <GameBadges game={game} />
+        </Row>
+      )}
+      <GameAnswer game={game} hasQuestion />
+    </Card>
+  );
 }

@@ -1,3 +1,4 @@
+import type { Game } from '@apiTypes';
 import { queueAnswer } from '@data/sync/availabilityQueues';
 import { isAvailabilityOpen } from '@domain/availability';
 import { getFirstName } from '@domain/text';
@@ -10,12 +11,12 @@ import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MyGame } from '../hooks/useMyGames';
+import type { WithSyncState } from '../hooks/useQueuedAvailability';
 import { AnswerButtons } from './AnswerButtons';
 import { DelayedSyncStatus, SyncStatus } from './SyncStatus';
 
 interface GameAnswerProps {
-  game: MyGame;
+  game: WithSyncState<Game>;
   /** Shows "Can you play?" above the buttons. */
   hasQuestion?: boolean;
   isOnHero?: boolean;

@@ -1,3 +1,4 @@
+import type { Game } from '@apiTypes';
 import { useAppNavigation } from '@ui/app/navigation/routes';
 import { StatusBadge } from '@ui/features/fixtures/components/StatusBadge';
 import { describeOpponent, describeTimeAndVenue } from '@ui/features/fixtures/fixtureText';
@@ -8,15 +9,14 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MyGame } from '../hooks/useMyGames';
+import { useQueuedAvailability } from '../hooks/useQueuedAvailability';
 import { GameAnswer } from './GameAnswer';
-import { describeGame } from './GameBadges';
-import { GameBadges } from './GameBadges';
+import { describeGame, GameBadges } from './GameBadges';
 
-/** Takes the game's fields as props, so that answering one game re-renders no other. */
-export const GameCard = memo(function GameCard(game: MyGame): ReactNode {
+export const GameCard = memo(function GameCard({ storedGame }: { storedGame: Game }): ReactNode {
   const navigation = useAppNavigation();
-  const { fixture } = game;
+  const { fixture } = storedGame;
+  const game = useQueuedAvailability(storedGame, fixture.id);
   return (
     <Card>
       <Touchable

@@ -10,12 +10,11 @@ import type { QueryState } from '@ui/shared/query/queryState';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MyGame } from '../hooks/useMyGames';
 import { GameCard } from './GameCard';
 import { NextGameHero } from './NextGameHero';
 
 interface GameListProps {
-  games: MyGame[];
+  games: Game[];
   queries: QueryState[];
 }
 
@@ -54,10 +53,10 @@ export function GameList({ games, queries }: GameListProps): ReactNode {
     <SectionedList
       items={upcomingGames.filter(game => game !== nextGame)}
       queries={queries}
-      header={nextGame && <NextGameHero game={nextGame} nowMs={nowMs} />}
+      header={nextGame && <NextGameHero storedGame={nextGame} nowMs={nowMs} />}
       getKey={getGameKey}
       getSectionTitle={getSectionTitle}
-      renderItem={game => <GameCard {...game} />}
+      renderItem={game => <GameCard storedGame={game} />}
     />
   );
 }

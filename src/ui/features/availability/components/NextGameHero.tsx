@@ -1,3 +1,4 @@
+import type { Game } from '@apiTypes';
 import { getSides } from '@domain/fixtures';
 import { countDaysUntil, formatTimestamp } from '@domain/time';
 import { useAppNavigation } from '@ui/app/navigation/routes';
@@ -12,10 +13,9 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { MyGame } from '../hooks/useMyGames';
+import { useQueuedAvailability } from '../hooks/useQueuedAvailability';
 import { GameAnswer } from './GameAnswer';
-import { describeGame } from './GameBadges';
-import { GameBadges } from './GameBadges';
+import { describeGame, GameBadges } from './GameBadges';
 
 function describeCountdown(dayCount: number): string {
   if (dayCount <= 0) {
@@ -24,9 +24,16 @@ function describeCountdown(dayCount: number): string {
   return dayCount === 1 ? t('availability.tomorrow') : t('availability.inDays', { dayCount });
 }
 
-export function NextGameHero({ game, nowMs }: { game: MyGame; nowMs: number }): ReactNode {
+export function NextGameHero({
+  storedGame,
+  nowMs,
+}: {
+  storedGame: Game;
+  nowMs: number;
+}): ReactNode {
   const navigation = useAppNavigation();
-  const { fixture, squadId } = game;
+  const { fixture, squadId } = storedGame;
+  const game = useQueuedAvailability(storedGame, fixture.id);
   const { own, opponent } = getSides(fixture, squadId);
   return (
     <Hero variant="card">

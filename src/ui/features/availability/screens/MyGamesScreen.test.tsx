@@ -1,8 +1,12 @@
 import { buildFixture, buildGame, buildUser } from '@dev/testing/builders';
-import { stubRead } from '@dev/testing/fakeApi';
+import { stubRead, stubRoute } from '@dev/testing/fakeApi';
 import { renderApp } from '@dev/testing/renderApp';
 import { createSignedInRuntime } from '@dev/testing/testRuntime';
-import { screen } from '@testing-library/react-native';
+import { trackRenders } from '@dev/testing/trackRenders';
+import { screen, userEvent } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { GameCard } from '../components/GameCard';
 
 const { membership } = buildUser();
 
@@ -32,4 +36,18 @@ it('shows the empty state when every cached game has been played', async () => {
   await renderApp(services, 'My Games');
 
   expect(await screen.findByRole('heading', { name: 'No upcoming games' })).toBeVisible();
+});
+
+it('re-renders no other game for a queued answer', async () => {
+  const { services } = await createSignedInRuntime();
+  stubRead('/me/games', [buildGame(), buildGame({ fixture: buildFixture({ id: 'fixture-2' }) })]);
+  stubRoute('put', '/availability', () => HttpResponse.error());
+  await renderApp(services, 'My Games');
+  const [nextGameYes] = await screen.findAllByRole('radio', { name: 'Yes' });
+  const countRenders = trackRenders(GameCard.type);
+
+  await userEvent.press(nextGameYes);
+
+  await screen.findByRole('radio', { name: 'Yes', checked: true });
+  expect(countRenders().hasRenderedInside).toBe(false);
 });

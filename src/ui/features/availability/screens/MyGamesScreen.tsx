@@ -1,9 +1,7 @@
-import { countGamesToAnswer } from '@domain/availability';
 import { MemberGate } from '@ui/features/auth/components/MemberGate';
 import { Badge } from '@ui/shared/components/Badge';
 import { TabScreen } from '@ui/shared/components/Screen';
 import { AgendaSkeleton } from '@ui/shared/components/Skeleton';
-import { useNow } from '@ui/shared/hooks/useNow';
 import { QueryContent } from '@ui/shared/query/QueryContent';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
@@ -11,22 +9,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GameList } from '../components/GameList';
-import { useMyGames } from '../hooks/useMyGames';
+import { useMyGames, useToAnswerCount } from '../hooks/useMyGames';
 
 export function MyGamesScreen(): ReactNode {
   const { t } = useTranslation();
   const gamesQuery = useMyGames();
-  const toAnswerCount = countGamesToAnswer(gamesQuery.currentData ?? [], useNow());
   useRevalidation([gamesQuery]);
   return (
-    <TabScreen
-      title={t('common.tabs.MyGames')}
-      accessory={
-        toAnswerCount > 0 && (
-          <Badge tone="warning" label={t('availability.toAnswer', { count: toAnswerCount })} />
-        )
-      }
-    >
+    <TabScreen title={t('common.tabs.MyGames')} accessory={<ToAnswerBadge />}>
       <StatusBanner queries={[gamesQuery]} />
       <MemberGate
         icon="calendar-check"
@@ -40,4 +30,10 @@ export function MyGamesScreen(): ReactNode {
       </MemberGate>
     </TabScreen>
   );
+}
+
+function ToAnswerBadge(): ReactNode {
+  const { t } = useTranslation();
+  const count = useToAnswerCount();
+  return count > 0 && <Badge tone="warning" label={t('availability.toAnswer', { count })} />;
 }

@@ -5,6 +5,7 @@ import { ListRow, type RowContentProps } from '@ui/shared/components/ListRow';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
+import { useSharing } from '@ui/shared/hooks/useSharing';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,11 +15,11 @@ export function CalendarRow({
   ...content
 }: RowContentProps & { squadId: string }): ReactNode {
   const { t } = useTranslation();
-  const { apiUrl, sharing } = useRuntime().services;
+  const { apiUrl } = useRuntime().services;
   const sheet = useDisclosure();
   const feedUrl = `${apiUrl}/squads/${squadId}/calendar.ics`;
   const [hasFailed, setHasFailed] = useState(false);
-  const reportFailure = (): void => setHasFailed(true);
+  const { openUrl, shareText } = useSharing(() => setHasFailed(true));
   return (
     <>
       <ListRow {...content} onPress={sheet.open} />
@@ -31,15 +32,13 @@ export function CalendarRow({
               <Button
                 label={t('calendar.subscribe')}
                 icon="calendar-sync"
-                onPress={() =>
-                  void sharing.openUrl(feedUrl.replace(/^https?/, 'webcal')).catch(reportFailure)
-                }
+                onPress={() => openUrl(feedUrl.replace(/^https?/, 'webcal'))}
               />
               <Button
                 label={t('calendar.shareLink')}
                 icon="share-variant"
                 variant="tonal"
-                onPress={() => void sharing.shareText(feedUrl).catch(reportFailure)}
+                onPress={() => shareText(feedUrl)}
               />
             </>
           }

@@ -1,6 +1,6 @@
 import type { User } from '@apiTypes';
 import { endSession } from '@data/session';
-import { hasUnsyncedEvents } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
 import { useAppNavigation } from '@ui/app/navigation/routes';
 import { useLocalMatches } from '@ui/features/referee/hooks/useLocalMatches';
 import { ListGroup } from '@ui/shared/components/Card';

@@ -4,7 +4,6 @@ import { AppText } from '@ui/shared/components/AppText';
 import { Avatar } from '@ui/shared/components/Avatar';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
-import { Hero } from '@ui/shared/components/Hero';
 import { Column, layoutStyles } from '@ui/shared/components/Stack';
 import { useTheme } from '@ui/shared/theme/theme';
 import type { ReactNode } from 'react';
@@ -38,25 +37,5 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
         />
       </Column>
     </Card>
-  );
-}
-
-export function GuestCard(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <Hero variant="card">
-      <AppText variant="heading" color="onHero" role="heading">
-        {t('profile.guestTitle')}
-      </AppText>
-      <Column gap="lg">
-        <AppText color="onHeroSecondary">{t('auth.tagline')}</AppText>
-        <Button
-          label={t('auth.signIn')}
-          variant="hero"
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      </Column>
-    </Hero>
   );
 }

@@ -13,7 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../components/AccountSection';
 import { ChildrenSection } from '../components/ChildrenSection';
 import { ClubSection } from '../components/ClubSection';
-import { GuestCard, ProfileCard } from '../components/ProfileCard';
+import { GuestCard } from '../components/GuestCard';
+import { ProfileCard } from '../components/ProfileCard';
 import { SettingsSection } from '../components/SettingsSection';
 
 export function MeScreen(): ReactNode {

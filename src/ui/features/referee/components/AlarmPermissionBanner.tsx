@@ -1,4 +1,4 @@
-import { runInBackground } from '@data/logging';
+import { runInBackground } from '@data/backgroundTask';
 import { Banner } from '@ui/shared/components/Banner';
 import { useDeviceSetting } from '@ui/shared/hooks/useDeviceSetting';
 import { usePushPermission } from '@ui/shared/hooks/usePushPermission';

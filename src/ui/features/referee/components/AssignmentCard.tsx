@@ -1,4 +1,5 @@
 import { downloadMatch } from '@data/matchEventLog/matchDownload';
+import { toLoggedFixture } from '@domain/match/localMatch';
 import { useAppNavigation } from '@ui/app/navigation/routes';
 import { StatusBadge } from '@ui/features/fixtures/components/StatusBadge';
 import {
@@ -17,7 +18,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '../hooks/useAssignments';
-import { toLoggedFixture } from '../matchText';
 import { SyncBadge } from './SyncBadge';
 
 export function AssignmentCard({ fixture, match }: Assignment): ReactNode {

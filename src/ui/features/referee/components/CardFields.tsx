@@ -1,5 +1,6 @@
 import type { CardColour } from '@apiTypes';
 import { getSquad, TEAMS } from '@domain/fixtures';
+import { getRoster } from '@domain/match/localMatch';
 import type { MatchDetails } from '@domain/match/matchState';
 import { AppText } from '@ui/shared/components/AppText';
 import { Avatar } from '@ui/shared/components/Avatar';
@@ -18,7 +19,6 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type CardValues, UNKNOWN_PLAYER_ID } from '../hooks/useCardForm';
-import { getRoster } from '../matchText';
 
 export function CardColourField({
   control,

@@ -1,3 +1,4 @@
+import { toLoggedFixture } from '@domain/match/localMatch';
 import { formatClock } from '@domain/match/matchClock';
 import { computeMatchState, type LocalMatch, type MatchState } from '@domain/match/matchState';
 import { useAppNavigation } from '@ui/app/navigation/routes';
@@ -9,7 +10,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMatchClock } from '../hooks/useMatchClock';
-import { toLoggedFixture } from '../matchText';
 
 export function CurrentMatchHero({ match }: { match: LocalMatch }): ReactNode {
   const { t } = useTranslation();

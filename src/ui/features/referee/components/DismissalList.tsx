@@ -36,7 +36,9 @@ export function DismissalList({
             key={card.id}
             leading={<CardSymbol colour="blue" />}
             title={describePlayer(match, card)}
-            subtitle={card.team && t('referee.sinBin', getSquad(match.fixture, card.team))}
+            subtitle={
+              card.team && t('referee.temporaryDismissal', getSquad(match.fixture, card.team))
+            }
             trailing={
               remainingMs > 0 ? (
                 <AppText variant="score">{formatClock(remainingMs)}</AppText>

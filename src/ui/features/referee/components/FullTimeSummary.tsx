@@ -1,5 +1,6 @@
 import { compareKickOffs } from '@domain/fixtures';
-import { hasUnsyncedEvents, type LocalMatch } from '@domain/match/matchState';
+import { hasUnsyncedEvents, toLoggedFixture } from '@domain/match/localMatch';
+import type { LocalMatch } from '@domain/match/matchState';
 import { useAppNavigation } from '@ui/app/navigation/routes';
 import { HeroMatchup } from '@ui/features/fixtures/components/HeroMatchup';
 import { describeMatchup, describeTimeAndVenue } from '@ui/features/fixtures/fixtureText';
@@ -12,7 +13,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAssignments } from '../hooks/useAssignments';
-import { toLoggedFixture } from '../matchText';
 
 export function FullTimeSummary({ match }: { match: LocalMatch }): ReactNode {
   const { t } = useTranslation();

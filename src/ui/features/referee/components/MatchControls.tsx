@@ -1,4 +1,5 @@
 import { KICK_OFF_TOLERANCE_MS } from '@domain/fixtures';
+import { toLoggedFixture } from '@domain/match/localMatch';
 import { isActionAllowed, type MatchAction } from '@domain/match/matchActions';
 import type { LocalMatch, MatchState } from '@domain/match/matchState';
 import { formatTimestamp } from '@domain/time';
@@ -13,7 +14,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { toLoggedFixture } from '../matchText';
 import { CardSheet } from './CardSheet';
 
 interface MatchControlsProps {

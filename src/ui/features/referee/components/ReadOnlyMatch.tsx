@@ -1,4 +1,5 @@
 import { isSameMatch } from '@data/matchEventLog/matchLog';
+import { toLoggedFixture } from '@domain/match/localMatch';
 import { computeMatchState, type LocalMatch } from '@domain/match/matchState';
 import { useAppNavigation } from '@ui/app/navigation/routes';
 import { HeroMatchup } from '@ui/features/fixtures/components/HeroMatchup';
@@ -16,7 +17,7 @@ import { describeErrorCode } from '@ui/shared/i18n/describeError';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describePublicLog, toLoggedFixture } from '../matchText';
+import { describePublicLog } from '../matchText';
 import { EventLog } from './EventLog';
 
 export function ReadOnlyMatch({

@@ -1,7 +1,8 @@
-import { runInBackground } from '@data/logging';
+import { runInBackground } from '@data/backgroundTask';
 import { readDeviceTime } from '@data/matchEventLog/matchLog';
 import { selectIsForeground } from '@data/store/connectionSlice';
-import { computeMatchState, isInProgress } from '@domain/match/matchState';
+import { isInProgress } from '@domain/match/localMatch';
+import { computeMatchState } from '@domain/match/matchState';
 import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { type ReactNode, useEffect } from 'react';
 

@@ -29,8 +29,7 @@ export function ScorePanel({
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const styles = useStyles();
-  const addGoal: MatchAction = { type: 'goal', team };
-  const removeGoal: MatchAction = { type: 'undo', targetEventId: findLatestGoal(state, team)?.id };
+  const latestGoalId = findLatestGoal(state, team)?.id;
   return (
     <Card style={styles.panel}>
       <Column
@@ -54,8 +53,8 @@ export function ScorePanel({
           icon="minus"
           size={30}
           label={t('referee.removeGoal', squad)}
-          isDisabled={!isActionAllowed(state, removeGoal)}
-          onPress={() => onAction(removeGoal)}
+          isDisabled={latestGoalId === undefined}
+          onPress={() => onAction({ type: 'undo', targetEventId: latestGoalId })}
           style={[styles.button, styles.minus]}
         />
         <IconButton
@@ -63,8 +62,8 @@ export function ScorePanel({
           size={38}
           color="onPrimary"
           label={t('referee.addGoal', squad)}
-          isDisabled={!isActionAllowed(state, addGoal)}
-          onPress={() => onAction(addGoal)}
+          isDisabled={!isActionAllowed(state, { type: 'goal' })}
+          onPress={() => onAction({ type: 'goal', team })}
           style={[styles.button, styles.plus]}
         />
       </Row>

@@ -1,6 +1,7 @@
 import { selectIsOnline } from '@data/store/connectionSlice';
 import { selectIsSignedIn } from '@data/store/sessionSlice';
-import { hasUnsyncedEvents, type LocalMatch } from '@domain/match/matchState';
+import { hasUnsyncedEvents } from '@domain/match/localMatch';
+import type { LocalMatch } from '@domain/match/matchState';
 import { Badge } from '@ui/shared/components/Badge';
 import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { type ReactNode, useSyncExternalStore } from 'react';

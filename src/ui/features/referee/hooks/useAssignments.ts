@@ -2,9 +2,12 @@ import type { Fixture } from '@apiTypes';
 import { useListRefereeMatchesQuery } from '@data/api/refereeApi';
 import { compareKickOffs } from '@domain/fixtures';
 import type { LocalMatch } from '@domain/match/matchState';
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useUser } from '@ui/shared/hooks/useProfile';
+import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import type { QueryState } from '@ui/shared/query/queryState';
+import { useSyncExternalStore } from 'react';
 
 import { useLocalMatches } from './useLocalMatches';
 
@@ -20,11 +23,14 @@ interface Assignments {
   assignments: Assignment[];
 }
 
+export function useAssignmentsQuery(): QueryState<Fixture[]> {
+  return useListRefereeMatchesQuery(useIsReferee() ? undefined : skipToken);
+}
+
 export function useAssignments(): Assignments {
-  const user = useUser();
-  const matches = useLocalMatches();
-  const isReferee = useIsReferee();
-  const query = useListRefereeMatchesQuery(user && isReferee ? undefined : skipToken);
+  const query = useAssignmentsQuery();
+  // Referee Home stays mounted below the Match Screen, and must not render for its taps.
+  const matches = useLocalMatches({ isSubscribed: useIsFocused() });
   const notDownloaded = (query.currentData ?? []).filter(
     ({ id }) => !matches.some(match => match.fixture.id === id),
   );
@@ -37,6 +43,9 @@ export function useAssignments(): Assignments {
 
 export function useIsReferee(): boolean {
   const user = useUser();
-  const hasMatches = useLocalMatches().length > 0;
+  const { matchLog } = useRuntime();
+  const hasMatches = useSyncExternalStore(matchLog.subscribe, () =>
+    matchLog.getMatches().some(match => match.userId === user?.id),
+  );
   return user !== undefined && (hasMatches || user.roles.includes('referee'));
 }

@@ -1,5 +1,6 @@
 import type { CardColour, Team } from '@apiTypes';
 import { readDeviceTime } from '@data/matchEventLog/matchLog';
+import { getRoster } from '@domain/match/localMatch';
 import type { MatchAction } from '@domain/match/matchActions';
 import { readMatchClock } from '@domain/match/matchClock';
 import type { LocalMatch, MatchState } from '@domain/match/matchState';
@@ -8,8 +9,6 @@ import { type Action, useAction } from '@ui/shared/hooks/useAction';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
-
-import { getRoster } from '../matchText';
 
 export const UNKNOWN_PLAYER_ID = 'unknown';
 

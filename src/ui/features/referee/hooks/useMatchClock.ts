@@ -23,5 +23,6 @@ export function useMatchClock(state: MatchState): ClockReading {
   const seconds = useSyncExternalStore(subscribe, () =>
     Math.floor(readClock().clockMs / SECOND_MS),
   );
-  return { clockMs: seconds * SECOND_MS, usesWallTime: readClock().usesWallTime };
+  const usesWallTime = useSyncExternalStore(subscribe, () => readClock().usesWallTime);
+  return { clockMs: seconds * SECOND_MS, usesWallTime };
 }

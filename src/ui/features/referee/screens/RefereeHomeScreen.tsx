@@ -1,4 +1,4 @@
-import { hasUnsyncedEvents, isInProgress } from '@domain/match/matchState';
+import { hasUnsyncedEvents, isInProgress, toLoggedFixture } from '@domain/match/localMatch';
 import { formatTimestamp } from '@domain/time';
 import { useBrowseFixturesAction } from '@ui/features/fixtures/hooks/useBrowseFixturesAction';
 import { TabScreen } from '@ui/shared/components/Screen';
@@ -14,7 +14,6 @@ import type { ReactNode } from 'react';
 import { AssignmentCard } from '../components/AssignmentCard';
 import { CurrentMatchHero } from '../components/CurrentMatchHero';
 import { type Assignment, useAssignments } from '../hooks/useAssignments';
-import { toLoggedFixture } from '../matchText';
 
 function isFinished({ fixture, match }: Assignment): boolean {
   return (match ? toLoggedFixture(match) : fixture).status === 'final';

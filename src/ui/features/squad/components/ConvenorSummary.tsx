@@ -1,6 +1,6 @@
 import type { Squad, SquadFixture } from '@apiTypes';
 import { countReplies } from '@domain/availability';
-import { useQueuedAvailability } from '@ui/features/availability/hooks/useQueuedAvailability';
+import { useQueueOverlay } from '@ui/features/availability/hooks/useQueuedAvailability';
 import { Badge } from '@ui/shared/components/Badge';
 import { Row } from '@ui/shared/components/Stack';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ export function ConvenorSummary({
   fixture: SquadFixture;
 }): ReactNode {
   const { t } = useTranslation();
-  const applyQueued = useQueuedAvailability();
+  const applyQueued = useQueueOverlay();
   const members = squad.members.map(member => applyQueued(member, fixture.id));
   const counts = countReplies(members);
   const shortfall = squad.playersPerSide - counts.yes;

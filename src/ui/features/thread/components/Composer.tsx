@@ -35,9 +35,13 @@ export function Composer({
   const isTooLong = length > MAX_MESSAGE_LENGTH;
 
   const post = useAction(async () => {
-    await queues.posts.enqueueItem({ squadId, clientId: createUuid(), text: draft.trim() });
-    // Keeps anything that was typed while the post was being stored.
-    setDraft(text => text.slice(draft.length));
+    setDraft('');
+    await queues.posts
+      .enqueueItem({ squadId, clientId: createUuid(), text: draft.trim() })
+      .catch((error: unknown) => {
+        setDraft(laterText => draft + laterText);
+        throw error;
+      });
     onPosted();
   });
   return (

@@ -9,15 +9,15 @@ import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
 import { Column } from '@ui/shared/components/Stack';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useIsVisible } from '@ui/shared/hooks/useIsVisible';
-import { useAppSelector, useQueueItems, useRuntime } from '@ui/shared/hooks/useRuntime';
+import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { RADIUS, SPACING } from '@ui/shared/theme/tokens';
-import type { RefObject } from 'react';
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, type RefObject, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useEndAnchor } from '../hooks/useEndAnchor';
-import { buildThreadRows, type ThreadRow } from '../threadRows';
+import { useThreadRows } from '../hooks/useThreadRows';
+import type { ThreadRow } from '../threadRows';
 import { DaySeparator } from './DaySeparator';
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import { MessageRow, QueuedPostRow } from './MessageRow';
@@ -40,23 +40,14 @@ export function MessageList({
   listRef,
 }: MessageListProps): ReactNode {
   const { t } = useTranslation();
-  const { queues, threadSync } = useRuntime();
+  const { threadSync } = useRuntime();
   const userId = useAppSelector(selectSignedInUserId);
   const unreadCount = useAppSelector(state => selectUnreadCount(state, squadId));
-  const queuedPosts = useQueueItems(queues.posts);
   const scrollToEnd = (): void => void listRef.current?.scrollToEnd({ animated: false });
   const { isAtEnd, handleScroll, handleResize } = useEndAnchor(scrollToEnd);
   const [messageToDelete, setMessageToDelete] = useState<Message>();
   const olderPage = useAction(() => threadSync.loadOlderPage(squadId));
-  const rows = useMemo(
-    () =>
-      buildThreadRows(
-        thread.messages,
-        queuedPosts.filter(post => post.squadId === squadId),
-        userId,
-      ),
-    [queuedPosts, squadId, thread.messages, userId],
-  );
+  const rows = useThreadRows(squadId, thread.messages);
 
   const lastPosition = thread.messages.at(-1)?.position ?? 0;
   const shouldMarkRead = useIsVisible() && isAtEnd && lastPosition > thread.readPosition;

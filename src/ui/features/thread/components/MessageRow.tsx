@@ -86,7 +86,12 @@ export const MessageRow = memo(function MessageRow({
 export function QueuedPostRow({ post }: { post: QueuedPost }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={[styles.row, styles.ownRow]}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${t('availability.waiting')}: ${post.text}`}
+      style={[styles.row, styles.ownRow]}
+    >
       <MessageBubble
         text={post.text}
         isOwn

@@ -1,5 +1,6 @@
 import { buildMessage, buildMessagePage, buildUser, buildUserSquad } from '@dev/testing/builders';
 import { stubRead } from '@dev/testing/fakeApi';
+import { pressButton } from '@dev/testing/renderApp';
 import { createSignedInRuntime } from '@dev/testing/testRuntime';
 import { trackRenders } from '@dev/testing/trackRenders';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
@@ -19,15 +20,17 @@ async function launchIntoThread() {
   stubRead('/squads/:id/message-changes', page);
   services.push.openLink(`wfsquad://threads/${SQUAD_ID}`);
   render(<App services={services} />);
-  return screen.findByLabelText(/Message 1$/);
+  return { services, message: await screen.findByLabelText(/Message 1$/) };
 }
 
 it('opens from a notification on a cold start', async () => {
-  expect(await launchIntoThread()).toBeOnTheScreen();
+  const { message } = await launchIntoThread();
+
+  expect(message).toBeOnTheScreen();
 });
 
 it('offers deletion to a convenor as an accessibility action', async () => {
-  const message = await launchIntoThread();
+  const { message } = await launchIntoThread();
 
   fireEvent(message, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 
@@ -52,4 +55,19 @@ it.each([
   await userEvent.paste(screen.getByLabelText('Message your squad'), '👍'.repeat(count));
 
   expect(screen.getByRole('button', { name: 'Send', disabled })).toBeOnTheScreen();
+});
+
+it('keeps the text in the composer when the post cannot be stored', async () => {
+  const { services } = await launchIntoThread();
+  jest.spyOn(services.storage, 'setItem').mockImplementation(async key => {
+    if (key === 'queue:posts:v1') {
+      throw new Error('disk full');
+    }
+  });
+  await userEvent.paste(screen.getByLabelText('Message your squad'), 'Hello');
+
+  await pressButton('Send');
+
+  await screen.findByText(/couldn't save that/);
+  expect(screen.getByLabelText('Message your squad')).toHaveDisplayValue('Hello');
 });

@@ -4,7 +4,7 @@ export const referee = {
   notDownloaded: "This match isn't on this device",
   addGoal: 'Add goal for {{name}}',
   removeGoal: 'Remove goal for {{name}}',
-  sinBin: 'Sin bin · {{name}}',
+  temporaryDismissal: 'Sin bin · {{name}}',
   mayReturn: 'May return',
   juniorPlayer: 'Junior player',
   formerMember: 'Former member',

@@ -2,7 +2,7 @@ import type { Fixture } from '@apiTypes';
 
 import { compareKickOffs, includesSquad } from './fixtures';
 
-const FORM_LENGTH = 5;
+const RECENT_RESULT_COUNT = 5;
 
 export type Outcome = 'won' | 'drawn' | 'lost';
 
@@ -16,7 +16,11 @@ function getOutcome(fixture: Fixture, squadId: string): Outcome {
 }
 
 /** Returns a squad's last five results before `beforeMs`, oldest first. */
-export function computeForm(fixtures: Fixture[], squadId: string, beforeMs = Infinity): Outcome[] {
+export function listRecentOutcomes(
+  fixtures: Fixture[],
+  squadId: string,
+  beforeMs = Infinity,
+): Outcome[] {
   return fixtures
     .filter(
       fixture =>
@@ -25,6 +29,6 @@ export function computeForm(fixtures: Fixture[], squadId: string, beforeMs = Inf
         Date.parse(fixture.startsAt) < beforeMs,
     )
     .sort(compareKickOffs)
-    .slice(-FORM_LENGTH)
+    .slice(-RECENT_RESULT_COUNT)
     .map(fixture => getOutcome(fixture, squadId));
 }

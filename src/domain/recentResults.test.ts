@@ -1,6 +1,6 @@
 import { ASH, BIRCH, buildFixture } from '@dev/testing/builders';
 
-import { computeForm } from './form';
+import { listRecentOutcomes } from './recentResults';
 
 const results = [
   [7, 0],
@@ -19,7 +19,7 @@ const results = [
 );
 
 it("lists an away squad's last five results by kick-off", () => {
-  expect(computeForm([...results, buildFixture()], BIRCH.id)).toEqual([
+  expect(listRecentOutcomes([...results, buildFixture()], BIRCH.id)).toEqual([
     'drawn',
     'lost',
     'won',
@@ -29,7 +29,7 @@ it("lists an away squad's last five results by kick-off", () => {
 });
 
 it('leaves out results from the given time onwards', () => {
-  expect(computeForm(results, ASH.id, Date.parse('2027-03-03T09:00:00+11:00'))).toEqual([
+  expect(listRecentOutcomes(results, ASH.id, Date.parse('2027-03-03T09:00:00+11:00'))).toEqual([
     'lost',
     'drawn',
   ]);
