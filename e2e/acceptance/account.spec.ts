@@ -131,3 +131,35 @@ test('a pending member withdraws their request', async ({ launchDevice }) => {
 
   await expect(member.getButton('Join a club')).toBeVisible();
 });
+
+test('a code is accepted with a space in it', async ({ launchDevice, server }) => {
+  const member = await launchDevice();
+  await createAccount(member);
+  await member.pressButton('Skip for now');
+  await member.pressButton(/^Confirm email/);
+  const code = await server.readEmailCode(NEW_EMAIL);
+
+  await member.getField('Six-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await member.pressButton('Continue');
+
+  await expect.poll(() => server.log).toContain('route=/auth/code/verify status=200');
+});
+
+test('a member who mistyped their email can start again', async ({ launchDevice }) => {
+  const member = await launchDevice();
+  await createAccount(member);
+  await member.pressButton('Skip for now');
+  await member.pressButton(/^Confirm email/);
+
+  await member.pressButton('Wrong email? Start again');
+
+  await expect(member.getField('Email')).toBeEmpty();
+});
+
+test('Sign in keeps the email of an expired session', async ({ launchDevice, server }) => {
+  const player = await launchDevice('player');
+
+  await server.runSql('DELETE FROM sessions');
+
+  await expect(player.getField('Email')).toHaveValue(accounts.player.email);
+});

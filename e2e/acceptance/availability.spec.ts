@@ -37,11 +37,12 @@ test('Locked availability', async ({ launchDevice }) => {
   const player = await launchDevice('player');
   await player.openTab('Fixtures');
   await player.pressButton(/^Bayside Strollers .+ Redgum Ramblers/);
+  const maybeButton = player.page.getByRole('radio', { name: 'Maybe' });
 
-  await player.getAnswer('Maybe').click({ force: true });
+  await maybeButton.click({ force: true });
 
-  await expect(player.getAnswer('Maybe')).toBeDisabled();
-  await expect(player.getAnswer('Maybe')).not.toBeChecked();
+  await expect(maybeButton).toBeDisabled();
+  await expect(maybeButton).not.toBeChecked();
   await expect(player.getText('Availability closed')).toBeVisible();
 });
 
@@ -88,6 +89,6 @@ test('a late answer is refused with the reason', async ({ launchDevice, server }
   await player.setOnline(true);
 
   await expect(
-    player.getText(/^Your answer for .+ wasn't saved\. Availability has closed/),
+    player.getText(/^The answer for .+ wasn't saved\. Availability has closed/),
   ).toBeVisible();
 });

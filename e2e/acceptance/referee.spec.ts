@@ -121,3 +121,24 @@ test('a 401 opens Sign in only after the referee leaves the match', async ({
 
   await expect(referee.getField('Password')).toBeVisible();
 });
+
+test('a double tap on Record does not press the Half-time button below it', async ({
+  launchDevice,
+}) => {
+  const referee = await startMatchOffline(launchDevice);
+  await referee.pressButton('Card');
+  await referee.selectOption('Barry Tran');
+
+  await referee.doubleTapButton('Record yellow card', { x: 60, y: 48 });
+
+  await expect(referee.getText('Yellow card · Barry Tran')).toBeVisible();
+  await expect(referee.getButton('Pause')).toBeVisible();
+});
+
+test('a relaunch during a match opens Referee Home', async ({ launchDevice }) => {
+  const referee = await startMatchOffline(launchDevice);
+
+  await referee.launchApp();
+
+  await expect(referee.getButton('Return to match').first()).toBeVisible();
+});

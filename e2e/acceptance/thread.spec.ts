@@ -147,3 +147,21 @@ test('a mute follows the user to another device', async ({ launchDevice }) => {
     secondDevice.page.getByRole('switch', { name: 'Bayside Strollers' }),
   ).not.toBeChecked();
 });
+
+test('a long press keeps its message when the row is recycled during the press', async ({
+  launchDevice,
+  server,
+}) => {
+  await insertHistory(server, 110);
+  const convenor = await launchIntoThread(launchDevice, 'convenor');
+  await expect(async () => {
+    await scrollThreadUp(convenor, 400);
+    await expect(convenor.getText('History 50')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await convenor.getText('History 50').hover();
+
+  await convenor.page.mouse.down();
+  await convenor.page.mouse.wheel(0, 10_000);
+
+  await expect(convenor.page.getByRole('dialog')).toContainText('“History 50”');
+});

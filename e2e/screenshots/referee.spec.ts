@@ -35,6 +35,9 @@ test('a match', async ({ launchDevice, server }) => {
   await captureScreen(referee, 'match-confirm-end', referee.getButton('End match'));
   await referee.pressSheetButton('End match');
   await captureScreen(referee, 'match-5-full-time', referee.getButton('Open next match'));
+  await referee.pressButton('Undo Match ended');
+  await captureScreen(referee, 'match-confirm-reopen', referee.getButton('Reopen match'));
+  await referee.pressSheetButton('Cancel');
 
   const { id } = await server.findFixture(8, 'Wattle Park');
   await server.runAdmin('fixtures', 'update', id, '--referee', '');
@@ -52,7 +55,6 @@ test('a later match', async ({ launchDevice, server }) => {
   await referee.pressButton(/Wattle Park.*Upcoming/);
   await captureScreen(referee, 'match-not-downloaded', referee.getText(/isn't on this device/));
   await referee.setOnline(true);
-  await referee.pressButton('Retry');
   await referee.pressButton('Start');
   await captureScreen(referee, 'match-confirm-start', referee.getButton('Start match'));
 });

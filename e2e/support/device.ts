@@ -1,6 +1,7 @@
 import { type BrowserContext, expect, type Page, type WebSocketRoute } from '@playwright/test';
 
 import accounts from '../../dev/accounts.json';
+import { installTapSpacing } from './tapSpacing';
 
 /** One installation of the app: a browser context with its own storage. */
 export class Device {
@@ -26,6 +27,7 @@ export class Device {
         JSON.stringify({ themeMode: 'system', textSize, gradeId: null, squadId: null }),
       ],
     );
+    await this.context.addInitScript(installTapSpacing);
     await this.context.route(`${this.apiUrl}/**`, async route => {
       await this.requestBarrier;
       await (this.isApiReachable ? route.continue() : route.abort());
@@ -97,12 +99,12 @@ export class Device {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
 
-  /** Returns an answer button of the first game that asks `question`. */
+  /** Returns an answer button of the first open game that asks `question`. */
   getAnswer(name: string, question = 'Can you play?') {
     return this.page
       .getByRole('radiogroup', { name: question })
-      .first()
-      .getByRole('radio', { name, exact: true });
+      .getByRole('radio', { name, exact: true, disabled: false })
+      .first();
   }
 
   pressButton(name: string | RegExp) {
@@ -111,6 +113,11 @@ export class Device {
 
   async pressSheetButton(name: string | RegExp) {
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  }
+
+  async doubleTapButton(name: string | RegExp, position: { x: number; y: number }) {
+    await this.page.evaluate(() => (window.allowsDoubleTap = true));
+    await this.getButton(name).dblclick({ position, delay: 40 });
   }
 
   selectOption(name: string | RegExp) {

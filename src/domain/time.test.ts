@@ -4,7 +4,7 @@ describe('formatTimestamp', () => {
   it.each(['2027-04-03T09:00:00+11:00', '2027-04-10T09:00:00+10:00'])(
     'shows the wall-clock time of %s',
     timestamp => {
-      expect(formatTimestamp(timestamp, 'dateAndTime')).toMatch(/^Sat \d+ Apr, 9:00 am$/);
+      expect(formatTimestamp(timestamp, 'dateAndTime')).toMatch(/^Sat \d+ Apr, 9:00\u00A0am$/);
     },
   );
 });

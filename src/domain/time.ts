@@ -19,7 +19,9 @@ const FORMATS = {
   shortDate: 'ddd D MMM',
   longDate: 'dddd D MMMM',
   fullDate: 'dddd D MMMM YYYY',
-  dateAndTime: 'ddd D MMM, h:mm a',
+  // A no-break space keeps am or pm on the line of its time.
+  unbrokenTime: 'h:mm\u00A0a',
+  dateAndTime: 'ddd D MMM, h:mm\u00A0a',
 } as const;
 
 type TimeFormat = keyof typeof FORMATS;
@@ -44,9 +46,7 @@ export function countDaysUntil(timestamp: string, nowMs: number): number {
 /** Formats a time in the device's time zone, with its date unless that is today. */
 export function formatDeviceTime(timeMs: number, nowMs: number): string {
   const time = dayjs(timeMs);
-  const format = time.isSame(nowMs, 'day') ? FORMATS.time : FORMATS.dateAndTime;
-  // A no-break space keeps am or pm on the line of its time.
-  return time.format(format.replace(' a', '\u00A0a'));
+  return time.format(time.isSame(nowMs, 'day') ? FORMATS.unbrokenTime : FORMATS.dateAndTime);
 }
 
 /** Returns the association's calendar date of a server timestamp, as YYYY-MM-DD. */

@@ -92,3 +92,13 @@ func TestRemindSquad_AllowsOneReminderInTwelveHours(t *testing.T) {
 	env.Clock.Advance(time.Second)
 	assert.NoError(t, remindAsh(t, env, convenor))
 }
+
+func TestRemindSquad_AllowsAnotherReminderAfterDateChange(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+	convenor := env.CreateConvenor("Margaret", "Ash")
+	require.NoError(t, remindAsh(t, env, convenor))
+
+	env.UpdateAshBirchFixture("--starts-at", "2027-04-04 09:00")
+
+	assert.NoError(t, remindAsh(t, env, convenor))
+}

@@ -26,8 +26,11 @@ type Service struct {
 	members  revisioncache.Cache[membersKey, []Member]
 }
 
-// ClearFixtures deletes every answer and selection of the fixtures.
+// ClearFixtures deletes every answer, selection and reminder time of the fixtures.
 func ClearFixtures(tx *gorm.DB, fixtureIDs []uuid.UUID) error {
+	if err := database.WrapError("delete squad reminders", tx.Exec("DELETE FROM squad_reminders WHERE fixture_id IN ?", fixtureIDs)); err != nil {
+		return err
+	}
 	return database.WrapError("delete availability", tx.Delete(&model.Availability{}, "fixture_id IN ?", fixtureIDs))
 }
 

@@ -84,7 +84,7 @@ func describeDecision(membership Membership) model.Notification {
 	if membership.Status == model.MembershipApproved {
 		return model.Notification{
 			Title: "Welcome to " + membership.ClubName,
-			Body:  "Your membership has been approved. Your games will show as soon as you're in a squad.",
+			Body:  "Your membership has been approved. Your squad's games will show under My Games.",
 			Link:  notification.MyGamesLink,
 		}
 	}

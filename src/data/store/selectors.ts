@@ -11,6 +11,11 @@ export function selectUser(state: RootState): User | undefined {
   return selectIsSignedIn(state) ? selectProfileEntry(state).data : undefined;
 }
 
+/** The cached profile outlives an expired token, and is cleared by a sign-out. */
+export function selectCachedEmail(state: RootState): string | undefined {
+  return selectProfileEntry(state).data?.email;
+}
+
 export const selectUnreadCount = createSelector(
   [(state: RootState, squadId: string) => state.threads.bySquadId[squadId], selectSignedInUserId],
   (thread, userId) =>

@@ -31,6 +31,12 @@ describe('listDismissals', () => {
     expect(listRemainingSeconds(match, 50)).toEqual([80, 110]);
   });
 
+  it("restarts the countdown on a player's second blue card", () => {
+    expect(
+      listRemainingSeconds(buildMatch([0, 'start'], [10, blueCard], [40, blueCard]), 50),
+    ).toEqual([110]);
+  });
+
   it('drops the countdown of a player who gets a red', () => {
     const match = buildMatch(
       [0, 'start'],

@@ -29,7 +29,7 @@ export function isSecondCaution(state: MatchState, card: MatchAction): boolean {
   return hasCard(state, card, card.cardColour) && !hasCard(state, card, 'red');
 }
 
-/** Returns the countdown of each blue card whose player has no red. */
+/** Returns the countdown of the latest blue card of each player who has no red. */
 export function listDismissals(
   match: MatchDetails,
   state: MatchState,
@@ -42,8 +42,14 @@ export function listDismissals(
       ? atClockMs + secondHalf.firstHalfSeconds * SECOND_MS - match.halfLengthMinutes * MINUTE_MS
       : atClockMs;
   const durationMs = (match.temporaryDismissalMinutes ?? 0) * MINUTE_MS;
-  return state.standingEvents
-    .filter(event => event.cardColour === 'blue' && !hasCard(state, event, 'red'))
+  const blueCards = state.standingEvents.filter(
+    event => event.cardColour === 'blue' && !hasCard(state, event, 'red'),
+  );
+
+  return blueCards
+    .filter(
+      card => !blueCards.some(other => other.sequence > card.sequence && isSamePlayer(other, card)),
+    )
     .map(card => {
       const servedMs =
         getPlayingMs(clockMs, Infinity) -

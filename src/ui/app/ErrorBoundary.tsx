@@ -1,6 +1,6 @@
 import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
 import { Column } from '@ui/shared/components/Stack';
-import { lightColors } from '@ui/shared/theme/colors';
+import { ThemeProvider, useTheme } from '@ui/shared/theme/theme';
 import { t } from 'i18next';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
@@ -21,14 +21,24 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
       return this.props.children;
     }
     return (
-      <Column fill style={{ backgroundColor: lightColors.background }}>
-        <ScreenPlaceholder
-          icon="alert-circle-outline"
-          title={t('common.failureTitle')}
-          message={t('common.failureMessage')}
-          action={{ label: t('common.retry'), onPress: () => this.setState({ hasFailed: false }) }}
-        />
-      </Column>
+      <ThemeProvider themeMode="system" textSize="standard">
+        <FailureScreen onRetry={() => this.setState({ hasFailed: false })} />
+      </ThemeProvider>
     );
   }
+}
+
+function FailureScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <Column fill style={{ backgroundColor: colors.background }}>
+      <ScreenPlaceholder
+        icon="alert-circle-outline"
+        title={t('common.failureTitle')}
+        message={t('common.failureMessage')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </Column>
+  );
 }

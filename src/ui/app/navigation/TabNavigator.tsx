@@ -1,8 +1,10 @@
+import { isInProgress } from '@domain/match/localMatch';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { MyGamesScreen } from '@ui/features/availability/screens/MyGamesScreen';
 import { FixturesScreen } from '@ui/features/fixtures/screens/FixturesScreen';
 import { MeScreen } from '@ui/features/profile/screens/MeScreen';
 import { useIsReferee } from '@ui/features/referee/hooks/useAssignments';
+import { useLocalMatches } from '@ui/features/referee/hooks/useLocalMatches';
 import { RefereeHomeScreen } from '@ui/features/referee/screens/RefereeHomeScreen';
 import { SquadScreen } from '@ui/features/squad/screens/SquadScreen';
 import { useTheme } from '@ui/shared/theme/theme';
@@ -16,8 +18,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   const { isWide } = useTheme();
   const isReferee = useIsReferee();
+  const hasMatchInProgress = useLocalMatches({ isSubscribed: false }).some(isInProgress);
   return (
     <Tab.Navigator
+      initialRouteName={isReferee && hasMatchInProgress ? 'Referee' : 'Fixtures'}
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >

@@ -1,3 +1,4 @@
+import type { RosterPlayer } from '@apiTypes';
 import { formatScore, getSquad } from '@domain/fixtures';
 import { toLoggedFixture } from '@domain/match/localMatch';
 import type { MatchAction } from '@domain/match/matchActions';
@@ -65,4 +66,18 @@ export function describePublicLog(match: LocalMatch): string {
     return `${subtitle}: ${title}`;
   });
   return [describeFixture(toLoggedFixture(match)), ...lines].join('\n');
+}
+
+/** Returns a player's cards so far, or else whether they are picked. */
+export function describeRosterPlayer(
+  standingEvents: LoggedEvent[],
+  { person, selected }: RosterPlayer,
+): string | undefined {
+  const cardNames = standingEvents.flatMap(({ player, cardColour }) =>
+    cardColour && player?.id === person.id ? t(`fixtures.cards.${cardColour}`) : [],
+  );
+  if (cardNames.length > 0) {
+    return cardNames.join(' · ');
+  }
+  return selected ? t('availability.picked') : undefined;
 }

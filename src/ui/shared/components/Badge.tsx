@@ -15,11 +15,11 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
     <Row gap="xs" justify="center" style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} color={foreground} size={16 * textScale} />}
+      {icon && <Icon name={icon} color={foreground} size={16} isInline />}
       <AppText variant="badge" color={foreground}>
         {label}
       </AppText>

@@ -27,7 +27,7 @@ interface CrestProps {
 }
 
 export function Crest({ owner: { name, crestIndex }, size = 30, isOnHero }: CrestProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const clipId = useId();
   return (
     <View aria-hidden>
@@ -43,7 +43,7 @@ export function Crest({ owner: { name, crestIndex }, size = 30, isOnHero }: Cres
           fill={colors.shade}
           clipPath={`url(#${clipId})`}
         />
-        {isOnHero && (
+        {(isOnHero || isDark) && (
           <Path d={SHIELD_PATH} fill="none" stroke={colors.heroNeutral} strokeWidth={1.5} />
         )}
         <SvgText

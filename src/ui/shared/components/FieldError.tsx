@@ -9,7 +9,7 @@ export function FieldError({ message }: { message?: string }): ReactNode {
   useAnnouncement(message);
   return message ? (
     <Row gap="xs" role="alert">
-      <Icon name="alert-circle-outline" color="danger" size={18} />
+      <Icon name="alert-circle-outline" color="danger" size={18} isInline />
       <AppText variant="caption" color="danger">
         {message}
       </AppText>

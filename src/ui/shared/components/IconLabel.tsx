@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -14,10 +13,9 @@ interface IconLabelProps {
 }
 
 export function IconLabel({ icon, label, color }: IconLabelProps): ReactNode {
-  const { textScale } = useTheme();
   return (
     <Row gap="xs" style={styles.label}>
-      <Icon name={icon} color={color} size={18 * textScale} />
+      <Icon name={icon} color={color} size={18} isInline />
       <AppText variant="caption" color={color}>
         {label}
       </AppText>

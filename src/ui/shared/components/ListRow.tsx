@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../theme/theme';
-import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -124,5 +123,5 @@ export function ChoiceRow({ role, isSelected, onSelect, ...content }: ChoiceRowP
 
 const styles = StyleSheet.create({
   row: { minHeight: 60, paddingHorizontal: 14 },
-  text: { paddingVertical: SPACING.sm },
+  text: { paddingVertical: 10 },
 });

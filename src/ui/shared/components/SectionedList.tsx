@@ -15,7 +15,7 @@ interface SectionedListProps<Item> {
   header?: ReactNode;
   getKey: (item: Item) => string;
   /** A heading shows above each item whose title differs from that of the item before it. */
-  getSectionTitle: (item: Item) => string;
+  getSectionTitle: (item: Item) => string | undefined;
   renderItem: (item: Item) => ReactNode;
 }
 
@@ -49,9 +49,10 @@ export function SectionedList<Item>({
         const previous = items[index - 1];
         return (
           <Column gap="md" style={styles.item}>
-            {(previous === undefined || getSectionTitle(previous) !== title) && (
-              <SectionHeading title={title} />
-            )}
+            {title !== undefined &&
+              (previous === undefined || getSectionTitle(previous) !== title) && (
+                <SectionHeading title={title} />
+              )}
             {renderItem(item)}
           </Column>
         );

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useGuardedPress } from '../hooks/useGuardedPress';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { textScale } = useTheme();
+  const handleScrimPress = useGuardedPress(onClose);
   const { height } = useWindowDimensions();
   // In a shorter window, the keyboard would leave no room between the title and the footer.
   const isFramePinned = height >= MIN_PINNED_FRAME_WINDOW_HEIGHT;
@@ -64,7 +66,7 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View

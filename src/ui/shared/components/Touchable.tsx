@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import type { Role as AccessibilityRole } from 'react-native';
 import {
   Pressable,
   type PressableProps,
+  type Role as AccessibilityRole,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
 
+import { useGuardedPress } from '../hooks/useGuardedPress';
 import { TOUCH_TARGET } from '../theme/tokens';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -17,10 +18,18 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable that requires a role and a label, meets the touch target, and shows each press. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const handlePress = useGuardedPress(onPress);
+
   return (
     <Pressable
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

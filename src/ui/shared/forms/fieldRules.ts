@@ -39,6 +39,7 @@ export const phoneRule = trimmedText.check(
   z.regex(/^(\+?([ ().-]{0,3}\d){6,15})?$/, { error: () => t('fields.phoneInvalid') }),
 );
 
-export const emailCodeRule = trimmedText.check(
+export const emailCodeRule = z.string().check(
+  z.overwrite(text => text.replace(/\s/g, '')),
   z.regex(/^\d{6}$/, { error: () => t('fields.codeInvalid') }),
 );

@@ -5,7 +5,6 @@ import { useBrowseFixturesAction } from '@ui/features/fixtures/hooks/useBrowseFi
 import { ErrorBanner } from '@ui/shared/components/Banner';
 import type { IconName } from '@ui/shared/components/Icon';
 import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
-import { useAction } from '@ui/shared/hooks/useAction';
 import { useProfileQuery } from '@ui/shared/hooks/useProfile';
 import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { QueryContent } from '@ui/shared/query/QueryContent';
@@ -14,7 +13,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenJoinClub } from '../hooks/useOnboarding';
-import { useSendCode } from '../hooks/useSendCode';
+import { useConfirmEmail } from '../hooks/useSendCode';
 
 interface MemberGateProps extends PropsWithChildren {
   icon: IconName;
@@ -62,8 +61,7 @@ function MembershipPlaceholder({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const openJoinClub = useOpenJoinClub(user);
   const browseFixtures = useBrowseFixturesAction();
-  const sendCode = useSendCode();
-  const confirmation = useAction(() => sendCode(user.email));
+  const confirmation = useConfirmEmail(user);
   const joinClub = {
     label: t('auth.joinClub.title'),
     variant: 'primary',

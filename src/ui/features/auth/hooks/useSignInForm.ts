@@ -1,5 +1,6 @@
 import type { SignUpRequest } from '@apiTypes';
 import { useLogInMutation, useSignUpMutation } from '@data/api/accountApi';
+import { selectCachedEmail } from '@data/store/selectors';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   currentPasswordRule,
@@ -8,6 +9,7 @@ import {
   newPasswordRule,
 } from '@ui/shared/forms/fieldRules';
 import { type Action, useAction } from '@ui/shared/hooks/useAction';
+import { useAppSelector } from '@ui/shared/hooks/useRuntime';
 import { useState } from 'react';
 import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
@@ -39,9 +41,10 @@ export function useSignInForm(): SignInForm {
   const [signUp] = useSignUpMutation();
   const completeSignIn = useCompleteSignIn();
   const sendCode = useSendCode();
+  const cachedEmail = useAppSelector(selectCachedEmail);
   const form = useForm<SignUpRequest>({
     resolver: zodResolver(SCHEMAS[mode]),
-    defaultValues: { name: '', email: '', password: '' },
+    defaultValues: { name: '', email: cachedEmail ?? '', password: '' },
     // The default focuses fields in the order that they mounted, and the name mounts last.
     shouldFocusError: false,
   });

@@ -1,14 +1,18 @@
 import { useRequestEmailCodeMutation, useVerifyEmailCodeMutation } from '@data/api/accountApi';
+import { endSession } from '@data/session';
+import { selectIsSignedIn } from '@data/store/sessionSlice';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ScreenPropsOf } from '@ui/app/navigation/routes';
 import { AppText } from '@ui/shared/components/AppText';
 import { Banner, ErrorBanner } from '@ui/shared/components/Banner';
 import { Button } from '@ui/shared/components/Button';
+import { FieldError } from '@ui/shared/components/FieldError';
 import { StackScreen } from '@ui/shared/components/Screen';
 import { emailCodeRule } from '@ui/shared/forms/fieldRules';
 import { FormBody, SubmitButton } from '@ui/shared/forms/FormBody';
 import { TextField } from '@ui/shared/forms/TextField';
 import { useAction } from '@ui/shared/hooks/useAction';
+import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { SPACING } from '@ui/shared/theme/tokens';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,11 +24,13 @@ import { useCompleteSignIn } from '../hooks/useOnboarding';
 
 const schema = z.object({ code: emailCodeRule });
 
-export function EmailCodeScreen({ route }: ScreenPropsOf<'EmailCode'>): ReactNode {
+export function EmailCodeScreen({ navigation, route }: ScreenPropsOf<'EmailCode'>): ReactNode {
   const { t } = useTranslation();
   const { email } = route.params;
   const [verifyEmailCode] = useVerifyEmailCodeMutation();
   const [requestEmailCode, { isSuccess: hasResent }] = useRequestEmailCodeMutation();
+  const runtime = useRuntime();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const completeSignIn = useCompleteSignIn();
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(schema),
@@ -41,6 +47,15 @@ export function EmailCodeScreen({ route }: ScreenPropsOf<'EmailCode'>): ReactNod
     await requestEmailCode({ email }).unwrap();
     reset();
   });
+  const restart = useAction(async () => {
+    if (isSignedIn) {
+      await endSession(runtime);
+      navigation.replace('SignIn');
+    } else {
+      navigation.goBack();
+    }
+  });
+
   return (
     <StackScreen title={t('auth.code.title')}>
       <FormBody>
@@ -68,6 +83,8 @@ export function EmailCodeScreen({ route }: ScreenPropsOf<'EmailCode'>): ReactNod
           isBusy={resend.isRunning}
           onPress={resend.run}
         />
+        <Button label={t('auth.code.wrongEmail')} variant="text" onPress={restart.run} />
+        <FieldError message={restart.errorText} />
       </FormBody>
     </StackScreen>
   );

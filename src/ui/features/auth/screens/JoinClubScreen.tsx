@@ -63,6 +63,8 @@ function JoinClubForm({ clubs, onDone }: { clubs: Club[]; onDone: () => void }):
     defaultValues: { clubId: '', memberNumber: '' },
   });
   const { field, fieldState } = useController({ control, name: 'clubId' });
+  // Hiding the other clubs brings the submit button into view.
+  const selectedClub = clubs.find(club => club.id === field.value);
   const submission = useAction<[]>(
     handleSubmit(async request => {
       await requestMembership(request).unwrap();
@@ -74,7 +76,7 @@ function JoinClubForm({ clubs, onDone }: { clubs: Club[]; onDone: () => void }):
       <AppText color="textSecondary">{t('auth.joinClub.instructions')}</AppText>
       <OptionList
         title={t('auth.joinClub.club')}
-        options={clubs.map(club => ({
+        options={(selectedClub ? [selectedClub] : clubs).map(club => ({
           value: club.id,
           label: club.name,
           leading: <Crest owner={club} />,
@@ -82,6 +84,13 @@ function JoinClubForm({ clubs, onDone }: { clubs: Club[]; onDone: () => void }):
         value={field.value}
         onChange={field.onChange}
       />
+      {selectedClub && (
+        <Button
+          label={t('auth.joinClub.chooseAnother')}
+          variant="text"
+          onPress={() => field.onChange('')}
+        />
+      )}
       <FieldError message={fieldState.error?.message} />
       <TextField
         control={control}

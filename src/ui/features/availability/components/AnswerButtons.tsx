@@ -58,7 +58,7 @@ export function AnswerButtons({
               isSelected && { backgroundColor: fillColor, borderColor: fillColor },
             ]}
           >
-            {isSelected && <Icon name={icon} color={selectedColor} size={20} />}
+            {isSelected && <Icon name={icon} color={selectedColor} size={20} isInline />}
             <AppText variant="label" color={isSelected ? selectedColor : unselectedColor}>
               {label}
             </AppText>

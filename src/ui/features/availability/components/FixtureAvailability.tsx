@@ -2,9 +2,9 @@ import type { Fixture, Game } from '@apiTypes';
 import { selectIsSignedIn } from '@data/store/sessionSlice';
 import { isAvailabilityOpen } from '@domain/availability';
 import { useAppNavigation } from '@ui/app/navigation/routes';
+import { ApprovalNotice } from '@ui/features/auth/components/ApprovalNotice';
 import { AppText } from '@ui/shared/components/AppText';
-import { Card, ListGroup } from '@ui/shared/components/Card';
-import { ListRow } from '@ui/shared/components/ListRow';
+import { Card } from '@ui/shared/components/Card';
 import { Row } from '@ui/shared/components/Stack';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useUser } from '@ui/shared/hooks/useProfile';
@@ -43,15 +43,7 @@ export function FixtureAvailability({ fixture, games }: FixtureAvailabilityProps
     );
   }
   if (user?.membership?.status === 'pending' && isOpen) {
-    return (
-      <ListGroup>
-        <ListRow
-          icon="account-clock"
-          title={t('auth.gate.pendingTitle')}
-          subtitle={t('availability.pendingHint')}
-        />
-      </ListGroup>
-    );
+    return <ApprovalNotice user={user} />;
   }
   return games
     .filter(game => game.fixture.id === fixture.id)

@@ -1,6 +1,6 @@
 import type { Game } from '@apiTypes';
 import { getAvailabilityKey, isAvailabilityOpen } from '@domain/availability';
-import { isUpcoming } from '@domain/fixtures';
+import { compareKickOffs, isUpcoming } from '@domain/fixtures';
 import { countDaysUntil, formatTimestamp } from '@domain/time';
 import { useBrowseFixturesAction } from '@ui/features/fixtures/hooks/useBrowseFixturesAction';
 import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
@@ -40,23 +40,33 @@ export function GameList({ games, queries }: GameListProps): ReactNode {
       />
     );
   }
-  const getSectionTitle = ({ fixture }: Game): string => {
-    const month = formatTimestamp(fixture.startsAt, 'month');
-    if (countDaysUntil(fixture.startsAt, nowMs) <= 0) {
+  const getSectionTitle = (game: Game): string | undefined => {
+    const month = formatTimestamp(game.fixture.startsAt, 'month');
+    if (game === nextGame) {
+      return undefined;
+    }
+    if (countDaysUntil(game.fixture.startsAt, nowMs) <= 0) {
       return t('fixtures.today');
     }
-    return nextGame && month === formatTimestamp(nextGame.fixture.startsAt, 'month')
+    const followsNextGame = nextGame && compareKickOffs(game.fixture, nextGame.fixture) >= 0;
+    return followsNextGame && month === formatTimestamp(nextGame.fixture.startsAt, 'month')
       ? t('availability.alsoIn', { month })
       : month;
   };
+
   return (
     <SectionedList
-      items={upcomingGames.filter(game => game !== nextGame)}
+      items={upcomingGames}
       queries={queries}
-      header={nextGame && <NextGameHero storedGame={nextGame} nowMs={nowMs} />}
       getKey={getGameKey}
       getSectionTitle={getSectionTitle}
-      renderItem={game => <GameCard storedGame={game} />}
+      renderItem={game =>
+        game === nextGame ? (
+          <NextGameHero storedGame={game} nowMs={nowMs} />
+        ) : (
+          <GameCard storedGame={game} />
+        )
+      }
     />
   );
 }

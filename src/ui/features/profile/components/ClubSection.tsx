@@ -1,13 +1,12 @@
 import type { User } from '@apiTypes';
 import { useWithdrawMembershipMutation } from '@data/api/accountApi';
 import { useOpenJoinClub } from '@ui/features/auth/hooks/useOnboarding';
-import { useSendCode } from '@ui/features/auth/hooks/useSendCode';
+import { useConfirmEmail } from '@ui/features/auth/hooks/useSendCode';
 import { ListGroup } from '@ui/shared/components/Card';
 import { ConfirmSheet } from '@ui/shared/components/ConfirmSheet';
 import { FieldError } from '@ui/shared/components/FieldError';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { SectionHeading } from '@ui/shared/components/SectionHeading';
-import { useAction } from '@ui/shared/hooks/useAction';
 import { useDisclosure } from '@ui/shared/hooks/useDisclosure';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +15,7 @@ import { useTranslation } from 'react-i18next';
 export function ClubSection({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const openJoinClub = useOpenJoinClub(user);
-  const sendCode = useSendCode();
-  const confirmation = useAction(() => sendCode(user.email));
+  const confirmation = useConfirmEmail(user);
   const withdrawal = useDisclosure();
   const [withdrawMembership] = useWithdrawMembershipMutation();
   const { membership } = user;

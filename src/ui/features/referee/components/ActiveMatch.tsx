@@ -3,6 +3,7 @@ import { getSquad, TEAMS } from '@domain/fixtures';
 import type { MatchAction } from '@domain/match/matchActions';
 import { computeMatchState, type LocalMatch } from '@domain/match/matchState';
 import { ErrorBanner } from '@ui/shared/components/Banner';
+import { ConfirmSheet } from '@ui/shared/components/ConfirmSheet';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { Column, layoutStyles, Row } from '@ui/shared/components/Stack';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
@@ -10,6 +11,7 @@ import { describeError } from '@ui/shared/i18n/describeError';
 import { useTheme } from '@ui/shared/theme/theme';
 import { SPACING } from '@ui/shared/theme/tokens';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AlarmPermissionBanner } from './AlarmPermissionBanner';
@@ -24,10 +26,12 @@ import { ScorePanel } from './ScorePanel';
 const COMPACT_WINDOW_HEIGHT = 720;
 
 export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
+  const { t } = useTranslation();
   const { matchLog, services } = useRuntime();
   const { isWide, isLargeText } = useTheme();
   const { width, height } = useWindowDimensions();
   const [errorText, setErrorText] = useState<string>();
+  const [undoToConfirm, setUndoToConfirm] = useState<MatchAction>();
   const state = useMemo(() => computeMatchState(match.events), [match.events]);
   const isCompact = height < COMPACT_WINDOW_HEIGHT || isLargeText;
   const hasEnded = state.phase === 'ended';
@@ -39,6 +43,11 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
       (error: unknown) => setErrorText(describeError(error)),
     );
   };
+  const requestUndo = (undo: MatchAction): void =>
+    hasEnded && undo.targetEventId === state.lastClockEvent?.id
+      ? setUndoToConfirm(undo)
+      : recordAction(undo);
+
   const summary = hasEnded ? (
     <FullTimeSummary match={match} />
   ) : (
@@ -62,7 +71,7 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
       {state.phase === 'notStarted' && <AlarmPermissionBanner />}
     </>
   );
-  const eventLog = <EventLog match={match} state={state} onAction={recordAction} />;
+  const eventLog = <EventLog match={match} state={state} onAction={requestUndo} />;
   const controls = !hasEnded && (
     <MatchControls match={match} state={state} onAction={recordAction} />
   );
@@ -83,7 +92,7 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
             {!isScoringBeside && scoring}
             {!hasTwoPanes && eventLog}
           </ScrollBody>
-          {controls}
+          {isScoringBeside && controls}
         </Column>
         {hasTwoPanes && (
           <Column fill>
@@ -94,6 +103,16 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
           </Column>
         )}
       </View>
+      {!isScoringBeside && controls}
+      {undoToConfirm && (
+        <ConfirmSheet
+          title={t('referee.confirmReopen.title')}
+          message={t('referee.confirmReopen.message')}
+          confirmLabel={t('referee.confirmReopen.confirm')}
+          onConfirm={() => recordAction(undoToConfirm)}
+          onClose={() => setUndoToConfirm(undefined)}
+        />
+      )}
     </>
   );
 }

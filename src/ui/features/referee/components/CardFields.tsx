@@ -1,7 +1,7 @@
 import type { CardColour } from '@apiTypes';
 import { getSquad, TEAMS } from '@domain/fixtures';
 import { getRoster } from '@domain/match/localMatch';
-import type { MatchDetails } from '@domain/match/matchState';
+import { computeMatchState, type LocalMatch } from '@domain/match/matchState';
 import { AppText } from '@ui/shared/components/AppText';
 import { Avatar } from '@ui/shared/components/Avatar';
 import { Button } from '@ui/shared/components/Button';
@@ -19,6 +19,7 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type CardValues, UNKNOWN_PLAYER_ID } from '../hooks/useCardForm';
+import { describeRosterPlayer } from '../matchText';
 
 export function CardColourField({
   control,
@@ -55,7 +56,7 @@ export function CardColourField({
 
 interface MatchFieldProps {
   control: Control<CardValues>;
-  match: MatchDetails;
+  match: LocalMatch;
 }
 
 export function CardTeamField({ control, match }: MatchFieldProps): ReactNode {
@@ -73,6 +74,7 @@ export function CardPlayerFields({ control, match }: MatchFieldProps): ReactNode
   const { t } = useTranslation();
   const team = useWatch({ control, name: 'team' });
   const { field: playerField } = useController({ control, name: 'playerId' });
+  const { standingEvents } = computeMatchState(match.events);
   const options: Option<string>[] = [
     {
       value: UNKNOWN_PLAYER_ID,
@@ -80,11 +82,11 @@ export function CardPlayerFields({ control, match }: MatchFieldProps): ReactNode
       description: t('referee.card.enterNumber'),
       leading: <Avatar name="#" />,
     },
-    ...getRoster(match, team).map(({ person, selected }) => ({
-      value: person.id,
-      label: person.name,
-      description: selected ? t('availability.picked') : undefined,
-      leading: <Avatar name={person.name} />,
+    ...getRoster(match, team).map(player => ({
+      value: player.person.id,
+      label: player.person.name,
+      description: describeRosterPlayer(standingEvents, player),
+      leading: <Avatar name={player.person.name} />,
     })),
   ];
   return (

@@ -32,6 +32,11 @@ export function ReadOnlyMatch({
   const { matchLog } = useRuntime();
   const { shareText } = useSharing();
   const removal = useDisclosure();
+  const { status } = match.fixture;
+  const reason =
+    status === 'postponed' || status === 'cancelled'
+      ? t(`referee.readOnly.${status}`)
+      : describeErrorCode(refusalCode);
   const removeMatch = async (): Promise<void> => {
     await matchLog.deleteMatches(stored => isSameMatch(stored, match));
     navigation.goBack();
@@ -41,7 +46,7 @@ export function ReadOnlyMatch({
       <Banner
         tone="danger"
         icon="lock"
-        message={`${describeErrorCode(refusalCode)} ${t('referee.readOnly.explanation')}`}
+        message={`${reason} ${t('referee.readOnly.explanation')}`}
       />
       <Hero variant="card">
         <HeroMatchup fixture={toLoggedFixture(match)} />

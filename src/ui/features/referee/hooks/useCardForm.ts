@@ -36,7 +36,7 @@ function buildCard(
 ): MatchAction | undefined {
   const card = { type: 'card', cardColour, team } as const;
   if (playerId === UNKNOWN_PLAYER_ID) {
-    return /^\d{1,3}$/.test(shirtNumber)
+    return /^\d{1,3}$/.test(shirtNumber.trim())
       ? { ...card, playerLabel: `#${Number(shirtNumber)}` }
       : undefined;
   }

@@ -1,11 +1,18 @@
 import { downloadMatch } from '@data/matchEventLog/matchDownload';
 import { startSession } from '@data/session';
-import { buildDeviceTime, buildMatch, buildSession, buildUser } from '@dev/testing/builders';
+import {
+  buildDeviceTime,
+  buildDownload,
+  buildFixture,
+  buildMatch,
+  buildSession,
+  buildUser,
+} from '@dev/testing/builders';
 import { buildRefusal, stubRead, stubRoute } from '@dev/testing/fakeApi';
 import { pressButton, renderApp } from '@dev/testing/renderApp';
 import { createSignedInRuntime } from '@dev/testing/testRuntime';
 import { trackRenders } from '@dev/testing/trackRenders';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ClockPanel } from '../components/ClockPanel';
 
@@ -140,4 +147,39 @@ it("hides another referee's unsynced match", async () => {
   await renderApp(runtime.services, 'Referee');
 
   expect(await screen.findByText('No matches to referee')).toBeVisible();
+});
+
+it('asks for confirmation to undo the end of a match', async () => {
+  await openRunningMatch();
+  await pressButton('End');
+  await pressButton('End match');
+
+  await pressButton('Undo Match ended');
+  await pressButton('Reopen match');
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeVisible();
+});
+
+it("shows a player's earlier card on the Card sheet", async () => {
+  await openRunningMatch();
+  await pressButton('Card');
+  await userEvent.press(screen.getByRole('radio', { name: 'Ruby Doyle, Picked' }));
+  await pressButton('Record yellow card');
+
+  await pressButton('Card');
+
+  expect(screen.getByRole('radio', { name: 'Ruby Doyle, Yellow card' })).toBeVisible();
+});
+
+it('says that a read-only match is postponed', async () => {
+  const { services } = await createSignedInRuntime(REFEREE);
+  stubRead(
+    '/referee/matches/:id',
+    buildDownload({ fixture: buildFixture({ status: 'postponed' }), isClosed: true }),
+  );
+  await renderApp(services, 'Referee');
+
+  await pressButton(/^Ash v Birch/);
+
+  expect(await screen.findByText(/^This match has been postponed/)).toBeVisible();
 });

@@ -1,11 +1,12 @@
 import { downloadMatch } from '@data/matchEventLog/matchDownload';
+import { selectIsOnline } from '@data/store/connectionSlice';
 import type { ScreenPropsOf } from '@ui/app/navigation/routes';
 import { describeRound } from '@ui/features/fixtures/fixtureText';
 import { StackScreen } from '@ui/shared/components/Screen';
 import { ScreenPlaceholder } from '@ui/shared/components/ScreenPlaceholder';
 import { ListSkeleton } from '@ui/shared/components/Skeleton';
 import { useAction } from '@ui/shared/hooks/useAction';
-import { useRuntime } from '@ui/shared/hooks/useRuntime';
+import { useAppSelector, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -41,7 +42,8 @@ function MatchDownloader({ fixtureId }: { fixtureId: string }): ReactNode {
   const runtime = useRuntime();
   const download = useAction(() => downloadMatch(runtime, fixtureId));
   const startDownload = useEffectEvent(download.run);
-  useEffect(() => startDownload(), []);
+  const isOnline = useAppSelector(selectIsOnline);
+  useEffect(() => startDownload(), [isOnline]);
   return (
     <StackScreen title={t('referee.match')}>
       {download.errorText ? (

@@ -1,5 +1,6 @@
 import type { Squad, SquadFixture } from '@apiTypes';
 import { countReplies } from '@domain/availability';
+import { getDatePart } from '@domain/time';
 import { useQueueOverlay } from '@ui/features/availability/hooks/useQueuedAvailability';
 import { Badge } from '@ui/shared/components/Badge';
 import { Row } from '@ui/shared/components/Stack';
@@ -31,7 +32,11 @@ export function ConvenorSummary({
           <Badge tone="positive" icon="check-circle" label={t('squad.enoughPlayers')} />
         )}
       </Row>
-      <RemindButton key={fixture.id} squad={squad} fixture={fixture} />
+      <RemindButton
+        key={fixture.id + getDatePart(fixture.startsAt)}
+        squad={squad}
+        fixture={fixture}
+      />
     </>
   );
 }

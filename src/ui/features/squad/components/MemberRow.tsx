@@ -14,6 +14,7 @@ import { useSharing } from '@ui/shared/hooks/useSharing';
 import { useTheme } from '@ui/shared/theme/theme';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ReplyLabel } from './ReplyCounts';
 
@@ -43,14 +44,9 @@ export const MemberRow = memo(function MemberRow({
       leading={!isLargeText && <Avatar name={person.name} />}
       title={person.name}
       subtitle={
-        <Row wrap gap="xs">
+        <Row wrap style={styles.details}>
           {fixture && <ReplyLabel reply={member.answer ?? 'noReply'} />}
-          {member.isConvenor && (
-            <AppText variant="caption">
-              {fixture && '· '}
-              {t('profile.roles.convenor')}
-            </AppText>
-          )}
+          {member.isConvenor && <AppText variant="caption">{t('profile.roles.convenor')}</AppText>}
           {member.isQueued && <DelayedSyncStatus />}
         </Row>
       }
@@ -82,3 +78,5 @@ export const MemberRow = memo(function MemberRow({
     />
   );
 });
+
+const styles = StyleSheet.create({ details: { rowGap: 0 } });

@@ -6,6 +6,7 @@ import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { ListSkeleton, RowsSkeleton } from '@ui/shared/components/Skeleton';
 import { Column } from '@ui/shared/components/Stack';
 import { QueryContent, QueryFallback } from '@ui/shared/query/QueryContent';
+import { QueryPoller } from '@ui/shared/query/QueryPoller';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -40,6 +41,7 @@ export function SquadPane({
   return (
     <Column fill>
       <StatusBanner queries={queries} />
+      <QueryPoller queries={queries} />
       <QueryContent query={nextGameQuery} skeleton={<ListSkeleton headerHeight={200} />}>
         {nextGameSquad => {
           const squad = laterFixture ? laterGameQuery.currentData : nextGameSquad;

@@ -49,7 +49,9 @@ export function Composer({
       <FieldError message={post.errorText} />
       {length >= COUNTER_THRESHOLD && (
         <AppText variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} align="right">
-          {t(isTooLong ? 'thread.tooLong' : 'thread.counter', { length })}
+          {t(isTooLong ? 'thread.tooLong' : 'thread.remaining', {
+            count: Math.abs(MAX_MESSAGE_LENGTH - length),
+          })}
         </AppText>
       )}
       <Row align="flex-end">

@@ -54,7 +54,7 @@ export function MessageBubble({
         <AppText variant="caption" color={statusColor}>
           {status}
         </AppText>
-        {statusIcon && <Icon name={statusIcon} color={statusColor} size={17} />}
+        {statusIcon && <Icon name={statusIcon} color={statusColor} size={17} isInline />}
       </Row>
     </View>
   );

@@ -7,7 +7,7 @@ import { IconLabel } from '@ui/shared/components/IconLabel';
 import { Row } from '@ui/shared/components/Stack';
 import { useSharing } from '@ui/shared/hooks/useSharing';
 import { SPACING } from '@ui/shared/theme/tokens';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
@@ -34,10 +34,15 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps): ReactNode {
   const { t } = useTranslation();
   const { openUrl } = useSharing();
+  // The list can recycle this row for another message during the press.
+  const pressedMessage = useRef(message);
   const longPress = useLongPressGesture({
     enabled: onDelete !== undefined,
     runOnJS: true,
-    onActivate: () => onDelete?.(message),
+    onBegin: () => {
+      pressedMessage.current = message;
+    },
+    onActivate: () => onDelete?.(pressedMessage.current),
   });
   if (message.deleted) {
     return (

@@ -9,7 +9,8 @@ export const auth = {
   code: {
     title: 'Check your email',
     instructions: "We've sent a code to {{email}}. It works for 10 minutes.",
-    hint: "Can't see it? Look in your junk mail.",
+    hint: "Use the newest email. If you can't see it, look in your junk mail.",
+    wrongEmail: 'Wrong email? Start again',
     sending: 'Sending a code…',
     resend: 'Send a new code',
     resent: "We've sent a new code.",
@@ -17,8 +18,9 @@ export const auth = {
   joinClub: {
     title: 'Join a club',
     instructions:
-      'Choose the club that you or your child play for. The association will check and approve it.',
+      'Choose the club that you or your child play for. The association will then approve you.',
     club: 'Club',
+    chooseAnother: 'Choose another club',
     clubRequired: 'Choose your club.',
     memberNumber: 'Membership number (optional)',
     memberNumberHint: 'It helps the club find you.',

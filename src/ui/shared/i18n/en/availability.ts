@@ -14,6 +14,7 @@ export const availability = {
   alsoIn: 'Also in {{month}}',
   guestHint: 'Sign in to tell your convenor.',
   pendingHint: "You can answer once you're approved.",
+  unverifiedHint: 'Confirm your email so that the club can approve you.',
   guestTitle: 'Your games, in one place',
   guestMessage: 'Sign in to see when you play next, and answer with one tap.',
   emptyTitle: 'No upcoming games',

@@ -17,7 +17,7 @@ export const common = {
   failureTitle: 'Something went wrong',
   failureMessage: 'Anything you saved is still on this device. Please try again.',
   notice: {
-    answer: "Your answer for {{date}} wasn't saved. {{reason}}",
+    answer: "The answer for {{date}} wasn't saved. {{reason}}",
     selection: "Your pick for {{date}} wasn't saved. {{reason}}",
     settings: "Your notification settings weren't saved. {{reason}}",
     sharing: "That didn't open. {{reason}}",

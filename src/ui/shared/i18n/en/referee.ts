@@ -57,6 +57,12 @@ export const referee = {
     message: '{{matchup}} will become the final result.',
     confirm: 'End match',
   },
+  confirmReopen: {
+    title: 'Reopen this match?',
+    message:
+      'The result will leave the ladder until you end the match again. You can undo a goal or card without reopening it.',
+    confirm: 'Reopen match',
+  },
   summary: {
     synced: 'The result has been sent.',
     unsynced: 'The result is saved here, and will be sent when there is a signal.',
@@ -86,6 +92,8 @@ export const referee = {
     allow: 'Allow',
   },
   readOnly: {
+    postponed: 'This match has been postponed.',
+    cancelled: 'This match has been cancelled.',
     explanation: "What's on this device is kept, but can't be changed.",
     share: 'Share match log',
     remove: 'Remove from this device',
