@@ -12,6 +12,10 @@ const cleanups: (() => void)[] = [];
 
 afterEach(() => cleanups.splice(0).forEach(cleanUp => cleanUp()));
 
+// RTK Query leaves a timer of this length that cannot be cleared, and Jest kills a worker that waits for it.
+const SUBSCRIPTION_SYNC_DELAY_MS = 500;
+afterAll(() => new Promise(resolve => setTimeout(resolve, SUBSCRIPTION_SYNC_DELAY_MS)));
+
 export function createTestServices() {
   const services = createFakeServices(FAKE_API_URL, createMemoryStorage());
   services.clock.getWallTimeMs = () => TEST_NOW_MS;

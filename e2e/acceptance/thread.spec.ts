@@ -165,3 +165,17 @@ test('a long press keeps its message when the row is recycled during the press',
 
   await expect(convenor.page.getByRole('dialog')).toContainText('“History 50”');
 });
+
+test('a tall window stays at the newest message while an older page loads', async ({
+  launchDevice,
+  server,
+}) => {
+  await insertHistory(server, 40);
+  const reader = await launchDevice('player');
+  await reader.page.setViewportSize({ width: 810, height: 1080 });
+
+  await reader.openTab('Squad');
+  await reader.waitForStoredText(LAST_SEEDED_MESSAGE);
+
+  await expect(reader.getText('History 40')).toBeInViewport();
+});

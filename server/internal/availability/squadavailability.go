@@ -2,12 +2,14 @@ package availability
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"time"
 
+	"gorm.io/gorm"
+
 	"github.com/google/uuid"
 
-	"walkingfootballsquad.org/server/internal/apperror"
 	"walkingfootballsquad.org/server/internal/competition"
 	"walkingfootballsquad.org/server/internal/database"
 	"walkingfootballsquad.org/server/internal/squad"
@@ -43,7 +45,10 @@ const squadSQL = `
 // GetSquadAvailability returns a squad's answers for fixtureID, or for its next game when fixtureID is uuid.Nil.
 func (s *Service) GetSquadAvailability(ctx context.Context, userID, squadID, fixtureID uuid.UUID) (SquadAvailability, error) {
 	db := s.DB.WithContext(ctx)
-	row, err := database.TakeRow[squadRow](db.Raw(squadSQL, squadID), apperror.NewNotFound("no squad has id %s", squadID))
+	row, err := database.TakeRow[squadRow](db.Raw(squadSQL, squadID), gorm.ErrRecordNotFound)
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		err = squad.BuildRefusal(db, userID, "no squad has id "+squadID.String())
+	}
 	if err != nil {
 		return SquadAvailability{}, err
 	}

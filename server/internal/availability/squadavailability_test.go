@@ -67,3 +67,11 @@ func TestSetAnswer_KeepsTheSelection(t *testing.T) {
 
 	assert.True(t, listAshMembers(t, env, player)["Joan"].Selected)
 }
+
+func TestGetSquadAvailability_RefusesUnknownSquad(t *testing.T) {
+	env := testkit.NewSeasonEnvironment(t)
+
+	_, err := env.Availability.GetSquadAvailability(t.Context(), env.CreatePlayer("Joan", "Ash").ID, uuid.New(), uuid.Nil)
+
+	testkit.RequireErrorCode(t, "forbidden", err)
+}

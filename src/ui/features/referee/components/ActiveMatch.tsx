@@ -77,6 +77,7 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
   );
   const hasTwoPanes = isWide || width > height;
   const isScoringBeside = hasTwoPanes && isCompact;
+  const hasSharedFooter = hasTwoPanes && !isCompact;
 
   return (
     <>
@@ -92,7 +93,7 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
             {!isScoringBeside && scoring}
             {!hasTwoPanes && eventLog}
           </ScrollBody>
-          {isScoringBeside && controls}
+          {!hasSharedFooter && controls}
         </Column>
         {hasTwoPanes && (
           <Column fill>
@@ -103,7 +104,7 @@ export function ActiveMatch({ match }: { match: LocalMatch }): ReactNode {
           </Column>
         )}
       </View>
-      {!isScoringBeside && controls}
+      {hasSharedFooter && controls}
       {undoToConfirm && (
         <ConfirmSheet
           title={t('referee.confirmReopen.title')}

@@ -18,7 +18,7 @@ export const auth = {
   joinClub: {
     title: 'Join a club',
     instructions:
-      'Choose the club that you or your child play for. The association will then approve you.',
+      'Choose the club that you or your child play for. The association will check your request.',
     club: 'Club',
     chooseAnother: 'Choose another club',
     clubRequired: 'Choose your club.',

@@ -1,12 +1,12 @@
 -- +goose Up
--- The one row holds the ID of the last transaction that changed the public list of grades.
+-- The one row identifies the last transaction that changed the public list of grades.
 CREATE TABLE grade_list_revision (revision bigint NOT NULL);
-INSERT INTO grade_list_revision VALUES (txid_current());
+INSERT INTO grade_list_revision VALUES (get_transaction_revision());
 
 -- +goose StatementBegin
 CREATE FUNCTION revise_grade_list() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE grade_list_revision SET revision = txid_current() WHERE revision <> txid_current();
+    UPDATE grade_list_revision SET revision = get_transaction_revision() WHERE revision <> get_transaction_revision();
     RETURN NULL;
 END
 $$;

@@ -1,5 +1,5 @@
 -- +goose Up
--- revision is the ID of the last transaction that changed a squad's members, their names and phone
+-- revision identifies the last transaction that changed a squad's members, their names and phone
 -- numbers, or their availability. A squad has no row until its first change.
 CREATE TABLE squad_revisions (
     squad_id uuid PRIMARY KEY REFERENCES squads ON DELETE CASCADE,
@@ -20,7 +20,7 @@ BEGIN
             WHERE fixtures.id = coalesce(NEW.fixture_id, OLD.fixture_id) AND person_id = coalesce(NEW.person_id, OLD.person_id)
         );
     END CASE;
-    INSERT INTO squad_revisions SELECT id, txid_current() FROM squads WHERE id = ANY (squad_ids) ORDER BY id
+    INSERT INTO squad_revisions SELECT id, get_transaction_revision() FROM squads WHERE id = ANY (squad_ids) ORDER BY id
     ON CONFLICT (squad_id) DO UPDATE SET revision = excluded.revision WHERE squad_revisions.revision <> excluded.revision;
     RETURN NULL;
 END
