@@ -55,11 +55,7 @@ textarea {
   field-sizing: content;
 }
 
-/* A phone detaches an inactive tab. A browser would paint it, and restyle both tabs on a switch. */
-[style*='z-index: -1'] {
-  content-visibility: hidden;
-}
-
+/* The active tab covers the others. Toggling their pointer-events would restyle every element. */
 div[style*='z-index: -1'],
 div[style*='z-index: -1'] > * {
   pointer-events: auto !important;

@@ -19,8 +19,7 @@ import {
   type QueuedSelection,
 } from './sync/availabilityQueues';
 import { createSettingsQueue } from './sync/settingsQueue';
-import type { SyncSource } from './sync/syncScheduler';
-import { SyncScheduler } from './sync/syncScheduler';
+import { SyncScheduler, type SyncSource } from './sync/syncScheduler';
 import type { WriteQueue } from './sync/writeQueue';
 
 /** The app's state and background work. It exists outside React. */
@@ -78,7 +77,7 @@ async function createRuntime(services: Services): Promise<Runtime> {
   };
   scheduler.addSource(createPushRegistration(dependencies));
   scheduler.addSource(runtime.matchUploads);
-  matchLog.subscribe(() => scheduler.flushSource(runtime.matchUploads));
+  matchLog.subscribe(() => scheduler.scheduleFlush(runtime.matchUploads));
   // An open socket also shows that the server is reachable again.
   socket.subscribe(event => event.type === 'open' && scheduler.flushAll());
   await Promise.all([

@@ -52,6 +52,8 @@ function watchAppState(runtime: Runtime): Unsubscribe {
     if (appState === 'active') {
       resumeNetworkWork(runtime);
     } else {
+      // Timers stop in the background, so a scheduled flush would wait for the next launch.
+      runtime.scheduler.flushAll();
       runInBackground('flush persisted state', runtime.persistor.flush());
     }
   });

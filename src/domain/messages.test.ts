@@ -1,4 +1,6 @@
-import { splitLinks } from './messages';
+import { buildMessage } from '@dev/testing/builders';
+
+import { mergeMessages, splitLinks } from './messages';
 
 describe('splitLinks', () => {
   it.each([
@@ -11,5 +13,25 @@ describe('splitLinks', () => {
         .filter(segment => segment.isLink)
         .map(segment => segment.text),
     ).toEqual(expectedLinks);
+  });
+});
+
+describe('mergeMessages', () => {
+  const stored = [buildMessage(2), buildMessage(4, { sequence: 6 })];
+
+  it('inserts messages by position', () => {
+    const merged = mergeMessages(stored, [buildMessage(5), buildMessage(1), buildMessage(3)]);
+
+    expect(merged.map(message => message.position)).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('replaces a message with its later version', () => {
+    const removed = buildMessage(2, { sequence: 7, deleted: true });
+
+    expect(mergeMessages(stored, [removed])).toEqual([removed, stored[1]]);
+  });
+
+  it('returns the stored list for a repeated or earlier version', () => {
+    expect(mergeMessages(stored, [buildMessage(2), buildMessage(4)])).toBe(stored);
   });
 });

@@ -18,13 +18,26 @@ export function splitLinks(text: string): TextSegment[] {
     .filter(segment => segment.text !== '');
 }
 
-/** Returns both lists as one, by position, with the latest version of each message. */
+/** Searches from the end, where most changes are. */
+function countMessagesBefore(messages: Message[], position: number): number {
+  let count = messages.length;
+  while (count > 0 && (messages[count - 1]?.position ?? 0) >= position) {
+    count -= 1;
+  }
+  return count;
+}
+
+/** Returns both lists as one, by position, with the latest version of each message. With nothing new, it returns `stored`. */
 export function mergeMessages(stored: Message[], received: Message[]): Message[] {
-  const messagesById = new Map(stored.map(message => [message.id, message]));
+  const merged = stored.slice();
+  let hasChanged = false;
   for (const message of received) {
-    if (message.sequence > (messagesById.get(message.id)?.sequence ?? 0)) {
-      messagesById.set(message.id, message);
+    const index = countMessagesBefore(merged, message.position);
+    const earlierVersion = merged[index]?.id === message.id ? merged[index] : undefined;
+    if (message.sequence > (earlierVersion?.sequence ?? 0)) {
+      merged.splice(index, earlierVersion ? 1 : 0, message);
+      hasChanged = true;
     }
   }
-  return [...messagesById.values()].sort((a, b) => a.position - b.position);
+  return hasChanged ? merged : stored;
 }

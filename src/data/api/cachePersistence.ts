@@ -8,6 +8,14 @@ const MAX_PERSISTED_LENGTH = 600_000;
 
 type ApiState = CombinedState<EndpointDefinitions, never, string>;
 
+const jsonLengths = new WeakMap<object, number>();
+
+function getJsonLength(data: object): number {
+  const length = jsonLengths.get(data) ?? JSON.stringify(data).length;
+  jsonLengths.set(data, length);
+  return length;
+}
+
 /**
  * Returns the newest cache entries that have data. Each is marked as fulfilled, because RTK Query
  * drops a pending entry on rehydration. Mutations, which hold passwords and tokens, are left out.
@@ -22,7 +30,7 @@ export function toPersistedCache(state: ApiState): Partial<ApiState> {
     if (entry?.data === undefined) {
       continue;
     }
-    const { length } = JSON.stringify(entry.data);
+    const length = getJsonLength(entry.data as object);
     if (length <= remainingLength) {
       remainingLength -= length;
       queries[cacheKey] = {

@@ -39,6 +39,7 @@ it('resends a post with the same clientId after a lost ack', async () => {
   const runtime = await startWithThread([]);
   runtime.server.isResponsive = false;
   await enqueuePost(runtime, '1');
+  await waitFor(() => expect(runtime.server.receivedPosts).toHaveLength(1));
 
   runtime.server.isResponsive = true;
   runtime.services.network.setOnline(true);

@@ -46,3 +46,18 @@ it('stops retrying while disabled', async () => {
 
   expect(syncNext).toHaveBeenCalledTimes(1);
 });
+
+it('flushes once, 150 ms after the last of several scheduled flushes', async () => {
+  const scheduler = new SyncScheduler();
+  const source = { syncNext: jest.fn().mockResolvedValue(false) };
+  scheduler.setEnabled(true);
+  scheduler.addSource(source);
+
+  scheduler.scheduleFlush(source);
+  scheduler.scheduleFlush(source);
+
+  await jest.advanceTimersByTimeAsync(149);
+  expect(source.syncNext).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(source.syncNext).toHaveBeenCalledTimes(1);
+});

@@ -3,6 +3,8 @@ import { Emitter } from '../emitter';
 import { logFailure } from '../logging';
 import { computeRetryDelayMs } from './backoff';
 
+const SCHEDULED_FLUSH_DELAY_MS = 150;
+
 export interface SyncSource {
   /** Does the oldest pending work. Resolves to false when there is none, and rejects to be retried. */
   syncNext(): Promise<boolean>;
@@ -13,7 +15,7 @@ interface FlushState {
   /** A flush was requested while a send was in progress. */
   isRequested: boolean;
   failureCount: number;
-  retryTimer?: ReturnType<typeof setTimeout>;
+  flushTimer?: ReturnType<typeof setTimeout>;
 }
 
 /** Flushes each source independently, and retries a failed one with backoff and no expiry. */
@@ -42,16 +44,28 @@ export class SyncScheduler {
     this.states.forEach((_state, source) => this.flushSource(source));
   }
 
+  /** Flushes after a short delay, so that the tap that caused the work is drawn first. */
+  scheduleFlush(source: SyncSource): void {
+    const state = this.getState(source);
+    clearTimeout(state.flushTimer);
+    state.flushTimer = setTimeout(() => this.flushSource(source), SCHEDULED_FLUSH_DELAY_MS);
+  }
+
   flushSource(source: SyncSource): void {
-    const state = this.states.get(source);
-    if (!state) {
-      throw new Error('flushSource was called before addSource');
-    }
-    clearTimeout(state.retryTimer);
+    const state = this.getState(source);
+    clearTimeout(state.flushTimer);
     state.isRequested = true;
     if (!state.isFlushing) {
       void this.drainSource(source, state);
     }
+  }
+
+  private getState(source: SyncSource): FlushState {
+    const state = this.states.get(source);
+    if (!state) {
+      throw new Error('source was not passed to addSource');
+    }
+    return state;
   }
 
   private async drainSource(source: SyncSource, state: FlushState): Promise<void> {
@@ -76,7 +90,7 @@ export class SyncScheduler {
     }
     state.failureCount += 1;
     if (this.isEnabled && !state.isRequested) {
-      state.retryTimer = setTimeout(
+      state.flushTimer = setTimeout(
         () => this.flushSource(source),
         computeRetryDelayMs(state.failureCount),
       );

@@ -47,7 +47,7 @@ export class WriteQueue<Item> implements SyncSource {
       ...items.filter(queued => this.definition.getKey(queued) !== key),
       item,
     ]);
-    this.scheduler.flushSource(this);
+    this.scheduler.scheduleFlush(this);
   }
 
   clearItems(): Promise<void> {

@@ -17,7 +17,7 @@ import { StyleSheet } from 'react-native';
 
 import { useEndAnchor } from '../hooks/useEndAnchor';
 import { useThreadRows } from '../hooks/useThreadRows';
-import type { ThreadRow } from '../threadRows';
+import { getRowKey, isMessage, isSameDay, isSameGroup, type ThreadRow } from '../threadRows';
 import { DaySeparator } from './DaySeparator';
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import { MessageRow, QueuedPostRow } from './MessageRow';
@@ -47,9 +47,10 @@ export function MessageList({
   const { isAtEnd, handleScroll, handleResize } = useEndAnchor(scrollToEnd);
   const [messageToDelete, setMessageToDelete] = useState<Message>();
   const olderPage = useAction(() => threadSync.loadOlderPage(squadId));
-  const rows = useThreadRows(squadId, thread.messages);
+  const { messages } = thread;
+  const rows = useThreadRows(squadId, messages);
 
-  const lastPosition = thread.messages.at(-1)?.position ?? 0;
+  const lastPosition = messages.at(-1)?.position ?? 0;
   const shouldMarkRead = useIsVisible() && isAtEnd && lastPosition > thread.readPosition;
   useEffect(() => {
     if (shouldMarkRead) {
@@ -58,22 +59,25 @@ export function MessageList({
   }, [lastPosition, shouldMarkRead, squadId, threadSync]);
 
   const renderRow: ListRenderItem<ThreadRow> = useCallback(
-    ({ item: row }) =>
-      row.kind === 'queued' ? (
-        <QueuedPostRow post={row.post} />
-      ) : (
+    ({ item: row, index }) => {
+      if (!isMessage(row)) {
+        return <QueuedPostRow post={row} />;
+      }
+      const previous = messages[index - 1];
+      return (
         <>
-          {row.startsDay && <DaySeparator timestamp={row.message.createdAt} />}
+          {!(previous && isSameDay(previous, row)) && <DaySeparator timestamp={row.createdAt} />}
           <MessageRow
-            message={row.message}
-            isOwn={row.message.authorUserId === userId}
-            startsGroup={row.startsGroup}
-            endsGroup={row.endsGroup}
+            message={row}
+            isOwn={row.authorUserId === userId}
+            startsGroup={!isSameGroup(previous, row)}
+            endsGroup={!isSameGroup(row, messages[index + 1])}
             onDelete={isConvenor ? setMessageToDelete : undefined}
           />
         </>
-      ),
-    [isConvenor, userId],
+      );
+    },
+    [isConvenor, messages, userId],
   );
 
   if (rows.length === 0) {
@@ -91,7 +95,7 @@ export function MessageList({
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={row => row.key}
+        keyExtractor={row => getRowKey(row, userId)}
         tabIndex={0}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="interactive"
