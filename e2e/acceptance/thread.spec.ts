@@ -179,3 +179,13 @@ test('a tall window stays at the newest message while an older page loads', asyn
 
   await expect(reader.getText('History 40')).toBeInViewport();
 });
+
+test('the thread opens offline when the squad was never loaded', async ({ launchDevice }) => {
+  const reader = await launchDevice('player');
+  await reader.waitForStoredText(LAST_SEEDED_MESSAGE);
+  await reader.setOnline(false);
+
+  await openThread(reader);
+
+  await expect(reader.getText(LAST_SEEDED_MESSAGE)).toBeVisible();
+});

@@ -9,7 +9,9 @@ import { QueryContent, QueryFallback } from '@ui/shared/query/QueryContent';
 import { QueryPoller } from '@ui/shared/query/QueryPoller';
 import { StatusBanner } from '@ui/shared/query/StatusBanner';
 import { useRevalidation } from '@ui/shared/query/useRevalidation';
+import { SPACING } from '@ui/shared/theme/tokens';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ConvenorSummary } from './ConvenorSummary';
 import { GamePicker } from './GamePicker';
@@ -38,10 +40,16 @@ export function SquadPane({
   );
   const queries = [nextGameQuery, laterGameQuery];
   useRevalidation(queries);
+  const hasFailedToLoad = !nextGameQuery.currentData && nextGameQuery.error !== undefined;
   return (
     <Column fill>
       <StatusBanner queries={queries} />
       <QueryPoller queries={queries} />
+      {hasFailedToLoad && (
+        <Column gap="md" style={styles.gutter}>
+          {children}
+        </Column>
+      )}
       <QueryContent query={nextGameQuery} skeleton={<ListSkeleton headerHeight={200} />}>
         {nextGameSquad => {
           const squad = laterFixture ? laterGameQuery.currentData : nextGameSquad;
@@ -70,3 +78,5 @@ export function SquadPane({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: SPACING.lg } });
